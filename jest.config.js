@@ -1,0 +1,12 @@
+module.exports = {
+  preset: 'jest-expo',
+  resolver: 'react-native-worklets/jest/resolver.js',
+  testEnvironment: '<rootDir>/test/environment.js',
+  setupFiles: ['react-native-gesture-handler/jestSetup', '<rootDir>/test/hermesLimits.ts'],
+  setupFilesAfterEnv: ['<rootDir>/test/setup.ts'],
+  moduleNameMapper: { '^@/(.*)$': '<rootDir>/src/$1' },
+  testMatch: ['**/*.test.{ts,tsx}'],
+  modulePathIgnorePatterns: ['/dist/'],
+  // The first render in a file transforms the whole screen tree.
+  testTimeout: 120_000,
+};

@@ -1,0 +1,21 @@
+// Removes what Hermes lacks, so that a test fails where the phone would.
+for (const name of [
+  'PluralRules',
+  'supportedValuesOf',
+  'DisplayNames',
+  'ListFormat',
+  'RelativeTimeFormat',
+  'Locale',
+]) {
+  delete Intl[name];
+}
+delete Intl.NumberFormat.prototype.formatToParts;
+delete Array.prototype.toSorted;
+
+const PlatformTextDecoder = globalThis.TextDecoder;
+globalThis.TextDecoder = class Utf8TextDecoder extends PlatformTextDecoder {
+  constructor(label = 'utf-8', options = undefined) {
+    if (!/^utf-?8$/i.test(label)) throw new RangeError(`Unsupported encoding label=${label}`);
+    super(label, options);
+  }
+};

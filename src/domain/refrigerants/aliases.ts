@@ -1,0 +1,48 @@
+/** Short forms that nameplates and technicians use for exactly one refrigerant. */
+export const CODE_ALIASES: ReadonlyMap<string, string> = new Map([
+  ['404', 'R-404A'],
+  ['410', 'R-410A'],
+  ['507', 'R-507A'],
+  ['1233zd', 'R-1233zd(E)'],
+  ['1234ze', 'R-1234ze(E)'],
+  ['co2', 'R-744'],
+  ['nh3', 'R-717'],
+]);
+
+/** Search terms, never displayed: chemical names in the app's languages, and trade names. */
+export const COMMON_NAMES: Readonly<Record<string, readonly string[]>> = {
+  'R-170': ['ethane', 'etano'],
+  'R-290': ['propane', 'propano'],
+  'R-600': ['butane', 'butano'],
+  'R-600a': ['isobutane', 'isobutano'],
+  'R-717': ['NH3', 'ammonia', 'ammoniaca', 'Ammoniak', 'amoníaco'],
+  'R-744': [
+    'CO2',
+    'carbon dioxide',
+    'anidride carbonica',
+    'dióxido de carbono',
+    'dioxyde de carbone',
+    'Kohlendioxid',
+  ],
+  'R-1270': ['propylene', 'propilene', 'propileno', 'propene'],
+  'R-407F': ['Performax LT'],
+  'R-410A': ['Puron'],
+  'R-417A': ['MO59'],
+  'R-422A': ['MO79'],
+  'R-422D': ['MO29'],
+  'R-434A': ['RS-45'],
+  'R-437A': ['MO49 Plus'],
+  'R-438A': ['MO99'],
+  'R-442A': ['RS-50'],
+  'R-448A': ['Solstice N40'],
+  'R-449A': ['Opteon XP40'],
+  'R-450A': ['Solstice N13'],
+  'R-452A': ['Opteon XP44'],
+  'R-452B': ['Opteon XL55'],
+  'R-453A': ['RS-70'],
+  'R-454A': ['Opteon XL40'],
+  'R-454B': ['Opteon XL41'],
+  'R-454C': ['Opteon XL20'],
+  'R-455A': ['Solstice L40X'],
+  'R-513A': ['Opteon XP10'],
+};

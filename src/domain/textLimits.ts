@@ -1,0 +1,2 @@
+export const MAXIMUM_LINE_LENGTH = 200;
+export const MAXIMUM_NOTE_LENGTH = 10_000;

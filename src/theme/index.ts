@@ -1,0 +1,3 @@
+export type { IconName } from './iconName';
+export * from './themeContext';
+export * from './tokens';

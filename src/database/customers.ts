@@ -1,0 +1,48 @@
+import { type Customer, type CustomerFields, EMPTY_CUSTOMER_FIELDS } from '@/domain/customer';
+import { buildSearchText, buildSortKey } from '@/domain/searchText';
+
+import type { Session } from './connection';
+import { buildSelectList, insertRecord, queryCount, queryFirstRow, updateRecord } from './records';
+
+export const CUSTOMER_COLUMNS = buildSelectList('customers', [
+  'id',
+  ...Object.keys(EMPTY_CUSTOMER_FIELDS),
+]);
+
+function addDerivedColumns(fields: CustomerFields) {
+  const { name, businessType, address, phone, email, contactName, contactPhone } = fields;
+  return {
+    ...fields,
+    sortKey: buildSortKey(name),
+    searchText: buildSearchText([
+      name,
+      businessType,
+      address,
+      phone,
+      email,
+      contactName,
+      contactPhone,
+    ]),
+  };
+}
+
+/** Does not check the free tier's limit: the `createCustomer` service does. */
+export function insertCustomer(session: Session, fields: CustomerFields): Promise<string> {
+  return insertRecord(session, 'customers', addDerivedColumns(fields));
+}
+
+export function updateCustomer(
+  session: Session,
+  id: string,
+  fields: CustomerFields,
+): Promise<void> {
+  return updateRecord(session, 'customers', id, addDerivedColumns(fields));
+}
+
+export function findCustomer(session: Session, id: string): Promise<Customer | null> {
+  return queryFirstRow(session, `SELECT ${CUSTOMER_COLUMNS} FROM customers WHERE id = ?`, [id]);
+}
+
+export function countCustomers(session: Session): Promise<number> {
+  return queryCount(session, 'SELECT count(*) AS count FROM customers');
+}

@@ -1,0 +1,106 @@
+/** SQL shared by the repositories. Table and field names come from code, never from the user. */
+import type { SqlValue } from '@/device/sqlDriver';
+import { splitSearchTerms } from '@/domain/searchText';
+
+import type { Session } from './connection';
+
+export const PAGE_SIZE = 50;
+
+export interface Page {
+  offset: number;
+  limit: number;
+}
+
+/** `Entity` as SQLite returns it, with 0 or 1 for each boolean. */
+export type StoredRow<Entity> = {
+  [Field in keyof Entity]: Entity[Field] extends boolean ? number : Entity[Field];
+};
+
+type FieldValues<Fields> = { [Field in keyof Fields]: SqlValue | boolean | undefined };
+
+function toColumnName(fieldName: string): string {
+  return fieldName.replace(/[A-Z]/g, (letter) => `_${letter.toLowerCase()}`);
+}
+
+function splitFields<Fields extends FieldValues<Fields>>(fields: Fields) {
+  const entries = Object.entries<SqlValue | boolean | undefined>(fields);
+  const columns: string[] = [];
+  const values: SqlValue[] = [];
+  for (const [fieldName, value] of entries) {
+    if (value === undefined) continue;
+    columns.push(toColumnName(fieldName));
+    values.push(typeof value === 'boolean' ? Number(value) : value);
+  }
+  return { columns, values };
+}
+
+/** A select list such as `systems.customer_id AS customerId`. */
+export function buildSelectList(table: string, fieldNames: readonly string[]): string {
+  return fieldNames.map((name) => `${table}.${toColumnName(name)} AS ${name}`).join(', ');
+}
+
+export function buildPlaceholders(count: number): string {
+  return Array<string>(count).fill('?').join(', ');
+}
+
+/** A condition that `column`, filled by `buildSearchText`, holds every term of `query`. */
+export function buildSearchCondition(column: string, query: string) {
+  const parameters = splitSearchTerms(query);
+  const sql = parameters.map(() => `instr(${column}, ?) > 0`).join(' AND ') || 'TRUE';
+  return { sql, parameters };
+}
+
+export async function queryFirstRow<Row>(
+  session: Session,
+  sql: string,
+  parameters?: readonly SqlValue[],
+): Promise<Row | null> {
+  const [row] = await session.queryRows<Row>(sql, parameters);
+  return row ?? null;
+}
+
+/** Runs a query whose one column is named `count`. */
+export async function queryCount(
+  session: Session,
+  sql: string,
+  parameters?: readonly SqlValue[],
+): Promise<number> {
+  return (await queryFirstRow<{ count: number }>(session, sql, parameters))?.count ?? 0;
+}
+
+/** Inserts camel-case `fields` with a new id and timestamps, and returns the id. */
+export async function insertRecord<Fields extends FieldValues<Fields>>(
+  session: Session,
+  table: string,
+  fields: Fields,
+): Promise<string> {
+  const id = session.createId();
+  const now = new Date().toISOString();
+  const { columns, values } = splitFields(fields);
+  await session.runStatement(
+    `INSERT INTO ${table} (id, created_at, updated_at, ${columns.join(', ')})
+     VALUES (${buildPlaceholders(columns.length + 3)})`,
+    [id, now, now, ...values],
+  );
+  return id;
+}
+
+/** Updates the defined `fields` and `updated_at`. Throws if the record does not exist. */
+export async function updateRecord<Fields extends FieldValues<Fields>>(
+  session: Session,
+  table: string,
+  id: string,
+  fields: Fields,
+): Promise<void> {
+  const { columns, values } = splitFields(fields);
+  const assignments = [...columns, 'updated_at'].map((column) => `${column} = ?`).join(', ');
+  const { changeCount } = await session.runStatement(
+    `UPDATE ${table} SET ${assignments} WHERE id = ?`,
+    [...values, new Date().toISOString(), id],
+  );
+  if (changeCount === 0) throw new Error(`table=${table} has no record with id=${id}`);
+}
+
+export async function deleteRecord(session: Session, table: string, id: string): Promise<void> {
+  await session.runStatement(`DELETE FROM ${table} WHERE id = ?`, [id]);
+}

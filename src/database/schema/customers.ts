@@ -1,0 +1,52 @@
+import { RECORD_COLUMNS } from './recordColumns';
+
+export const CUSTOMERS_SCHEMA = `
+CREATE TABLE customers (${RECORD_COLUMNS},
+  name TEXT NOT NULL CHECK (name <> ''),
+  business_type TEXT NOT NULL,
+  address TEXT NOT NULL,
+  phone TEXT NOT NULL,
+  email TEXT NOT NULL,
+  opening_hours TEXT NOT NULL,
+  access_notes TEXT NOT NULL,
+  contact_name TEXT NOT NULL,
+  contact_phone TEXT NOT NULL,
+  sort_key TEXT NOT NULL,
+  search_text TEXT NOT NULL
+) STRICT;
+CREATE INDEX customers_by_name ON customers (sort_key, id);
+
+CREATE TABLE systems (${RECORD_COLUMNS},
+  customer_id TEXT NOT NULL REFERENCES customers ON DELETE CASCADE,
+  label TEXT NOT NULL CHECK (label <> ''),
+  brand TEXT NOT NULL,
+  model TEXT NOT NULL,
+  serial TEXT NOT NULL,
+  refrigerant_code TEXT NOT NULL,
+  custom_gwp REAL CHECK (custom_gwp >= 0),
+  charge_kg REAL CHECK (charge_kg BETWEEN 0 AND 10000),
+  has_leak_detection INTEGER NOT NULL,
+  is_hermetically_sealed INTEGER NOT NULL,
+  is_residential INTEGER NOT NULL,
+  warranty_until TEXT,
+  nameplate_path TEXT,
+  -- assessLeakCheck's interval for the columns above, rewritten with them. NULL unless required.
+  leak_check_interval_months INTEGER,
+  sort_key TEXT NOT NULL,
+  search_text TEXT NOT NULL
+) STRICT;
+CREATE INDEX systems_by_customer ON systems (customer_id, sort_key, id);
+
+CREATE TABLE attachments (${RECORD_COLUMNS},
+  customer_id TEXT REFERENCES customers ON DELETE CASCADE,
+  system_id TEXT REFERENCES systems ON DELETE CASCADE,
+  kind TEXT NOT NULL CHECK (kind IN ('photo', 'pdf')),
+  category TEXT NOT NULL CHECK (category IN
+    ('contract', 'fgasRegister', 'certificate', 'floorPlan', 'invoice', 'other')),
+  title TEXT NOT NULL,
+  path TEXT NOT NULL,
+  CHECK ((customer_id IS NULL) <> (system_id IS NULL))
+) STRICT;
+CREATE INDEX attachments_by_customer ON attachments (customer_id, created_at);
+CREATE INDEX attachments_by_system ON attachments (system_id, created_at);
+`;

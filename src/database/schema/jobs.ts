@@ -1,0 +1,60 @@
+import { RECORD_COLUMNS } from './recordColumns';
+
+export const JOBS_SCHEMA = `
+CREATE TABLE checklist_templates (${RECORD_COLUMNS},
+  name TEXT NOT NULL CHECK (name <> ''),
+  items TEXT NOT NULL CHECK (json_valid(items))
+) STRICT;
+
+CREATE TABLE jobs (${RECORD_COLUMNS},
+  system_id TEXT NOT NULL REFERENCES systems ON DELETE CASCADE,
+  plan_id TEXT REFERENCES plans ON DELETE SET NULL,
+  kind TEXT NOT NULL CHECK (kind IN ('service', 'repair', 'installation', 'leakRecheck')),
+  status TEXT NOT NULL CHECK (status IN ('planned', 'inProgress', 'done', 'cancelled')),
+  scheduled_for TEXT NOT NULL,
+  earliest_date TEXT,
+  started_at TEXT,
+  done_at TEXT,
+  done_date TEXT,
+  report_number TEXT UNIQUE,
+  leak_check_result TEXT CHECK (leak_check_result IN ('noLeak', 'leakFound', 'leakRepaired')),
+  leak_check_method TEXT,
+  leak_location TEXT NOT NULL DEFAULT '',
+  leak_repair TEXT NOT NULL DEFAULT '',
+  signature_path TEXT,
+  signer_name TEXT NOT NULL DEFAULT '',
+  is_customer_unavailable INTEGER NOT NULL DEFAULT 0,
+  logo_path TEXT,
+  notes TEXT NOT NULL DEFAULT '',
+  readings TEXT NOT NULL CHECK (json_valid(readings)),
+  checklist TEXT NOT NULL CHECK (json_valid(checklist)),
+  snapshot TEXT CHECK (snapshot IS NULL OR json_valid(snapshot)),
+  CHECK ((status = 'done') = (done_date IS NOT NULL AND snapshot IS NOT NULL))
+) STRICT;
+CREATE INDEX jobs_by_system ON jobs (system_id, done_date, done_at);
+CREATE INDEX jobs_by_plan ON jobs (plan_id);
+CREATE INDEX jobs_by_done_date ON jobs (done_date) WHERE done_date IS NOT NULL;
+CREATE INDEX open_jobs ON jobs (status, scheduled_for) WHERE status IN ('planned', 'inProgress');
+CREATE UNIQUE INDEX one_open_job_per_plan ON jobs (plan_id)
+  WHERE status IN ('planned', 'inProgress');
+CREATE INDEX leak_checks_by_system ON jobs (system_id, done_date)
+  WHERE status = 'done' AND leak_check_result IS NOT NULL;
+
+CREATE TABLE job_photos (${RECORD_COLUMNS},
+  job_id TEXT NOT NULL REFERENCES jobs ON DELETE CASCADE,
+  kind TEXT NOT NULL CHECK (kind IN ('before', 'after')),
+  path TEXT NOT NULL
+) STRICT;
+CREATE INDEX job_photos_by_job ON job_photos (job_id, created_at);
+
+CREATE TABLE refrigerant_movements (${RECORD_COLUMNS},
+  job_id TEXT NOT NULL REFERENCES jobs ON DELETE CASCADE,
+  direction TEXT NOT NULL CHECK (direction IN ('added', 'recovered')),
+  refrigerant_code TEXT NOT NULL,
+  quantity_kg TEXT NOT NULL,
+  origin TEXT CHECK (origin IN ('virgin', 'recycled', 'reclaimed')),
+  facility TEXT NOT NULL,
+  cylinder_number TEXT NOT NULL
+) STRICT;
+CREATE INDEX refrigerant_movements_by_job ON refrigerant_movements (job_id);
+`;

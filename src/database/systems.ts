@@ -1,0 +1,66 @@
+import { assessLeakCheck } from '@/domain/leakCheck';
+import { buildSearchText, buildSortKey } from '@/domain/searchText';
+import { EMPTY_SYSTEM_FIELDS, type System, type SystemFields } from '@/domain/system';
+
+import type { Session } from './connection';
+import {
+  buildSelectList,
+  insertRecord,
+  queryFirstRow,
+  type StoredRow,
+  updateRecord,
+} from './records';
+
+export const SYSTEM_COLUMNS = buildSelectList('systems', [
+  'id',
+  'customerId',
+  'nameplatePath',
+  ...Object.keys(EMPTY_SYSTEM_FIELDS),
+]);
+
+export function parseSystemRow(row: StoredRow<System>): System {
+  return {
+    ...row,
+    hasLeakDetection: row.hasLeakDetection === 1,
+    isHermeticallySealed: row.isHermeticallySealed === 1,
+    isResidential: row.isResidential === 1,
+  };
+}
+
+function addDerivedColumns(fields: SystemFields) {
+  return {
+    ...fields,
+    leakCheckIntervalMonths: assessLeakCheck(fields).intervalMonths,
+    sortKey: buildSortKey(fields.label),
+    searchText: buildSearchText([fields.label, fields.brand, fields.model, fields.serial]),
+  };
+}
+
+export function insertSystem(
+  session: Session,
+  customerId: string,
+  fields: SystemFields,
+): Promise<string> {
+  return insertRecord(session, 'systems', { ...addDerivedColumns(fields), customerId });
+}
+
+export function updateSystem(session: Session, id: string, fields: SystemFields): Promise<void> {
+  return updateRecord(session, 'systems', id, addDerivedColumns(fields));
+}
+
+export async function findSystem(session: Session, id: string): Promise<System | null> {
+  const row = await queryFirstRow<StoredRow<System>>(
+    session,
+    `SELECT ${SYSTEM_COLUMNS} FROM systems WHERE id = ?`,
+    [id],
+  );
+  return row && parseSystemRow(row);
+}
+
+export async function listCustomerSystems(session: Session, customerId: string): Promise<System[]> {
+  const rows = await session.queryRows<StoredRow<System>>(
+    `SELECT ${SYSTEM_COLUMNS} FROM systems WHERE customer_id = ? ORDER BY sort_key, id`,
+    [customerId],
+  );
+  return rows.map(parseSystemRow);
+}

@@ -1,0 +1,105 @@
+import type { Session } from '@/database/connection';
+import { listReferencedPaths, takeReleasedPaths } from '@/database/storedFiles';
+import { CACHE_DIRECTORY, type FileStore } from '@/device/fileStore';
+import { LocalizedError } from '@/i18n/errors';
+
+import type { ServiceContext } from './serviceContext';
+
+/** Every file that a row refers to is directly in this directory, named `<uuid>.<extension>`. */
+export const FILES_DIRECTORY = 'files';
+
+const TEMPORARY_DIRECTORY = `${CACHE_DIRECTORY}/temporary`;
+/** Room for the database to commit, and for a photo whose size is not known in advance. */
+const FREE_SPACE_MARGIN_BYTES = 20 * 1024 * 1024;
+/** A younger file may belong to a save that has not committed, or to an open share sheet. */
+const MINIMUM_ORPHAN_AGE_MS = 60 * 60 * 1000;
+
+export interface NewFile {
+  extension: 'jpg' | 'png' | 'pdf';
+  /** The expected size, if it can exceed a photo's. */
+  sizeBytes?: number;
+  write(path: string): Promise<void>;
+}
+
+export async function assertFreeSpace(fileStore: FileStore, sizeBytes: number): Promise<void> {
+  const freeBytes = await fileStore.getFreeBytes();
+  const requiredBytes = sizeBytes + FREE_SPACE_MARGIN_BYTES;
+  if (freeBytes !== null && freeBytes < requiredBytes) {
+    throw new LocalizedError(
+      `freeBytes=${freeBytes} is below requiredBytes=${requiredBytes}`,
+      'common.errors.diskFull',
+    );
+  }
+}
+
+/** A path for a scratch or shared file named `fileName`. A later launch deletes it. */
+export function createTemporaryPath({ device }: ServiceContext, fileName: string): string {
+  return `${TEMPORARY_DIRECTORY}/${device.createId()}/${fileName}`;
+}
+
+/**
+ * Writes each file, then commits `writeRecords` with their paths. On any failure it deletes the
+ * files again, so that neither a record nor a partial file remains.
+ */
+export async function saveFilesWithRecords<Result>(
+  context: ServiceContext,
+  files: NewFile[],
+  writeRecords: (session: Session, paths: string[]) => Promise<Result>,
+): Promise<Result> {
+  const { database, device } = context;
+  const paths: string[] = [];
+  let result: Result;
+  try {
+    for (const file of files) {
+      await assertFreeSpace(device.fileStore, file.sizeBytes ?? 0);
+      const path = `${FILES_DIRECTORY}/${device.createId()}.${file.extension}`;
+      paths.push(path);
+      await file.write(path);
+    }
+    result = await database.runTransaction((session) => writeRecords(session, paths));
+  } catch (error) {
+    await deleteFiles(device.fileStore, paths);
+    throw error;
+  }
+  await deleteReleasedFiles(context);
+  return result;
+}
+
+/** Commits `work`, then deletes the files whose last reference it deleted or replaced. */
+export async function runTransactionReleasingFiles<Result>(
+  context: ServiceContext,
+  work: (session: Session) => Promise<Result>,
+): Promise<Result> {
+  const result = await context.database.runTransaction(work);
+  await deleteReleasedFiles(context);
+  return result;
+}
+
+/** Deletes what an interrupted save, delete or share left behind. */
+export async function deleteOrphanFiles(context: ServiceContext, now = new Date()): Promise<void> {
+  const { fileStore } = context.device;
+  async function listOldPaths(directory: string) {
+    return (await fileStore.listDirectory(directory))
+      .filter((entry) => now.getTime() - entry.modifiedAtMs > MINIMUM_ORPHAN_AGE_MS)
+      .map((entry) => `${directory}/${entry.name}`);
+  }
+
+  await deleteReleasedFiles(context);
+  await deleteFiles(fileStore, await listOldPaths(TEMPORARY_DIRECTORY));
+  const oldPaths = await listOldPaths(FILES_DIRECTORY);
+  const referencedPaths = new Set(await listReferencedPaths(context.database));
+  await deleteFiles(
+    fileStore,
+    oldPaths.filter((path) => !referencedPaths.has(path)),
+  );
+}
+
+// A failure here must not fail the write that has already committed: the orphan sweep retries.
+async function deleteReleasedFiles({ database, device }: ServiceContext): Promise<void> {
+  const paths = await database.runTransaction(takeReleasedPaths).catch(() => []);
+  await deleteFiles(device.fileStore, paths);
+}
+
+async function deleteFiles(fileStore: FileStore, paths: string[]): Promise<void> {
+  await Promise.allSettled(paths.map((path) => fileStore.delete(path)));
+}

@@ -1,0 +1,11 @@
+import { createContext, useContext } from 'react';
+
+import type { ServiceContext } from '@/services/serviceContext';
+
+export const ServiceContextProvider = createContext<ServiceContext | null>(null);
+
+export function useServiceContext(): ServiceContext {
+  const context = useContext(ServiceContextProvider);
+  if (!context) throw new Error('useServiceContext was called outside ServiceContextProvider');
+  return context;
+}

@@ -1,0 +1,4 @@
+// PLACEHOLDER
+export function BackupPrompt(_props: object) {
+  return null;
+}

@@ -1,0 +1,4 @@
+// PLACEHOLDER
+export function BackupRow(_props: object) {
+  return null;
+}

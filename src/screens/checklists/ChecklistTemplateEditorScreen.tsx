@@ -1,0 +1,6 @@
+import { Screen } from '@/components/Screen';
+
+// PLACEHOLDER
+export function ChecklistTemplateEditorScreen() {
+  return <Screen title="ChecklistTemplateEditor">{null}</Screen>;
+}

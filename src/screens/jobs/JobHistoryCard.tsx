@@ -1,0 +1,4 @@
+// PLACEHOLDER
+export function JobHistoryCard(_props: { systemId: string }) {
+  return null;
+}

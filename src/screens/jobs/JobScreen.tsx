@@ -1,0 +1,6 @@
+import { Screen } from '@/components/Screen';
+
+// PLACEHOLDER
+export function JobScreen() {
+  return <Screen title="Job">{null}</Screen>;
+}

@@ -1,0 +1,6 @@
+import { Screen } from '@/components/Screen';
+
+// PLACEHOLDER
+export function NewJobScreen() {
+  return <Screen title="NewJob">{null}</Screen>;
+}

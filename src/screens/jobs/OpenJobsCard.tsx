@@ -1,0 +1,4 @@
+// PLACEHOLDER
+export function OpenJobsCard(_props: { customerId?: string }) {
+  return null;
+}

@@ -1,0 +1,4 @@
+// PLACEHOLDER
+export function StartJobButton(_props: { systemId: string }) {
+  return null;
+}

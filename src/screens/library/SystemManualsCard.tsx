@@ -1,0 +1,4 @@
+// PLACEHOLDER
+export function SystemManualsCard(_props: { systemId: string }) {
+  return null;
+}

@@ -1,0 +1,6 @@
+import { Screen } from '@/components/Screen';
+
+// PLACEHOLDER
+export function LogbookScreen() {
+  return <Screen title="Logbook">{null}</Screen>;
+}

@@ -1,0 +1,4 @@
+// PLACEHOLDER
+export function SystemLogbookRow(_props: { systemId: string }) {
+  return null;
+}

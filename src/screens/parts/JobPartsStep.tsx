@@ -1,0 +1,4 @@
+// PLACEHOLDER
+export function JobPartsStep(_props: { jobId: string; systemId: string }) {
+  return null;
+}

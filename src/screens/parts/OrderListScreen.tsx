@@ -1,0 +1,6 @@
+import { Screen } from '@/components/Screen';
+
+// PLACEHOLDER
+export function OrderListScreen() {
+  return <Screen title="OrderList">{null}</Screen>;
+}

@@ -1,0 +1,4 @@
+// PLACEHOLDER
+export function SystemPartsCard(_props: { systemId: string }) {
+  return null;
+}

@@ -1,0 +1,6 @@
+import { Screen } from '@/components/Screen';
+
+// PLACEHOLDER
+export function PaywallScreen() {
+  return <Screen title="Paywall">{null}</Screen>;
+}

@@ -1,0 +1,6 @@
+import { Screen } from '@/components/Screen';
+
+// PLACEHOLDER
+export function PlanEditorScreen() {
+  return <Screen title="PlanEditor">{null}</Screen>;
+}

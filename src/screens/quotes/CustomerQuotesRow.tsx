@@ -1,0 +1,4 @@
+// PLACEHOLDER
+export function CustomerQuotesRow(_props: { customerId: string }) {
+  return null;
+}

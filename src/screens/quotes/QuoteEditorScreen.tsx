@@ -1,0 +1,6 @@
+import { Screen } from '@/components/Screen';
+
+// PLACEHOLDER
+export function QuoteEditorScreen() {
+  return <Screen title="QuoteEditor">{null}</Screen>;
+}

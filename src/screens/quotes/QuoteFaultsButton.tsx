@@ -1,0 +1,6 @@
+import type { Job } from '@/domain/job';
+
+// PLACEHOLDER
+export function QuoteFaultsButton(_props: { job: Job }) {
+  return null;
+}

@@ -1,0 +1,6 @@
+import { Screen } from '@/components/Screen';
+
+// PLACEHOLDER
+export function QuotesScreen() {
+  return <Screen title="Quotes">{null}</Screen>;
+}

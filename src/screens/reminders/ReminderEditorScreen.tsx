@@ -1,0 +1,6 @@
+import { Screen } from '@/components/Screen';
+
+// PLACEHOLDER
+export function ReminderEditorScreen() {
+  return <Screen title="ReminderEditor">{null}</Screen>;
+}

@@ -1,0 +1,6 @@
+import { Screen } from '@/components/Screen';
+
+// PLACEHOLDER
+export function BusinessProfileScreen() {
+  return <Screen title="BusinessProfile">{null}</Screen>;
+}

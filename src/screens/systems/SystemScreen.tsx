@@ -1,0 +1,6 @@
+import { Screen } from '@/components/Screen';
+
+// PLACEHOLDER
+export function SystemScreen() {
+  return <Screen title="System">{null}</Screen>;
+}

@@ -1,0 +1,4 @@
+// PLACEHOLDER
+export function usePendingCount(): number {
+  return 0;
+}

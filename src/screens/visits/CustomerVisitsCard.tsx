@@ -1,0 +1,4 @@
+// PLACEHOLDER
+export function CustomerVisitsCard(_props: { customerId: string }) {
+  return null;
+}

@@ -1,0 +1,4 @@
+// PLACEHOLDER
+export function VisitButton(_props: { customerId: string; dueSystemIds: string[] }) {
+  return null;
+}

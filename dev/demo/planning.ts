@@ -1,0 +1,9 @@
+import type { ServiceContext } from '@/services/serviceContext';
+
+import type { DemoRecords } from './customers';
+
+// PLACEHOLDER
+export async function seedPlanning(
+  _context: ServiceContext,
+  _records: DemoRecords,
+): Promise<void> {}

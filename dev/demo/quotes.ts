@@ -1,0 +1,6 @@
+import type { ServiceContext } from '@/services/serviceContext';
+
+import type { DemoRecords } from './customers';
+
+// PLACEHOLDER
+export async function seedQuotes(_context: ServiceContext, _records: DemoRecords): Promise<void> {}

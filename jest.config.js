@@ -9,4 +9,9 @@ module.exports = {
   modulePathIgnorePatterns: ['/dist/'],
   // The first render in a file transforms the whole screen tree.
   testTimeout: 120_000,
+  transformIgnorePatterns: [
+    '/node_modules/(?!(react-native|@react-native|expo|@expo|@react-navigation|standard-navigation|@shopify/flash-list))',
+    '/node_modules/react-native-reanimated/plugin/',
+    '/node_modules/@react-native/babel-preset/',
+  ],
 };

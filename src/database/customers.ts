@@ -1,7 +1,9 @@
 import { type Customer, type CustomerFields, EMPTY_CUSTOMER_FIELDS } from '@/domain/customer';
+import { canAddCustomers, ProRequiredError } from '@/domain/proPolicy';
 import { buildSearchText, buildSortKey } from '@/domain/searchText';
 
 import type { Session } from './connection';
+import { getProfile } from './profile';
 import { buildSelectList, insertRecord, queryCount, queryFirstRow, updateRecord } from './records';
 
 export const CUSTOMER_COLUMNS = buildSelectList('customers', [
@@ -45,4 +47,12 @@ export function findCustomer(session: Session, id: string): Promise<Customer | n
 
 export function countCustomers(session: Session): Promise<number> {
   return queryCount(session, 'SELECT count(*) AS count FROM customers');
+}
+
+/** Enforces the free tier's limit. Call inside the transaction that inserts the customers. */
+export async function assertCanAddCustomers(session: Session, addedCount: number): Promise<void> {
+  const { proSource } = await getProfile(session);
+  if (!canAddCustomers(proSource, await countCustomers(session), addedCount)) {
+    throw new ProRequiredError('unlimitedCustomers');
+  }
 }

@@ -6,6 +6,7 @@ import type { Session } from './connection';
 import {
   buildSelectList,
   insertRecord,
+  queryCount,
   queryFirstRow,
   type StoredRow,
   updateRecord,
@@ -48,6 +49,15 @@ export function updateSystem(session: Session, id: string, fields: SystemFields)
   return updateRecord(session, 'systems', id, addDerivedColumns(fields));
 }
 
+/** Run through `services/storedFiles`, which deletes the replaced photo. */
+export function updateNameplatePath(
+  session: Session,
+  id: string,
+  nameplatePath: string | null,
+): Promise<void> {
+  return updateRecord(session, 'systems', id, { nameplatePath });
+}
+
 export async function findSystem(session: Session, id: string): Promise<System | null> {
   const row = await queryFirstRow<StoredRow<System>>(
     session,
@@ -63,4 +73,10 @@ export async function listCustomerSystems(session: Session, customerId: string):
     [customerId],
   );
   return rows.map(parseSystemRow);
+}
+
+export function countCustomerSystems(session: Session, customerId: string): Promise<number> {
+  return queryCount(session, 'SELECT count(*) AS count FROM systems WHERE customer_id = ?', [
+    customerId,
+  ]);
 }

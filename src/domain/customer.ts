@@ -25,3 +25,10 @@ export const EMPTY_CUSTOMER_FIELDS: CustomerFields = {
   contactName: '',
   contactPhone: '',
 };
+
+/** The first letter or digit of the first two words. */
+export function getInitials(name: string): string {
+  const words = name.normalize('NFC').split(/\s+/);
+  const initials = words.flatMap((word) => /[\p{L}\p{N}]/u.exec(word) ?? []);
+  return initials.slice(0, 2).join('').toUpperCase();
+}

@@ -1,6 +1,8 @@
 import type { CalendarDate } from './calendarDate';
 
 export const MAXIMUM_CHARGE_KG = 10_000;
+/** Above the GWP of every refrigerant; SF₆, the highest regulated gas, has 24,300. */
+export const MAXIMUM_GWP = 30_000;
 
 export interface SystemFields {
   label: string;
@@ -38,3 +40,18 @@ export const EMPTY_SYSTEM_FIELDS: SystemFields = {
   isResidential: false,
   warrantyUntil: null,
 };
+
+/** Brand and model, or an empty string if both are unknown. */
+export function formatProductName({ brand, model }: Pick<SystemFields, 'brand' | 'model'>): string {
+  return `${brand} ${model}`.trim();
+}
+
+/** The next unused label in the series of `label`: "Cabinet 07" gives "Cabinet 08". */
+export function buildDuplicateLabel(label: string, usedLabels: readonly string[]): string {
+  const [, prefix = `${label} `, digits = '1'] = /^(.*\D|)(\d{1,6})$/.exec(label) ?? [];
+  const used = new Set(usedLabels);
+  for (let number = Number(digits) + 1; ; number++) {
+    const candidate = prefix + String(number).padStart(digits.length, '0');
+    if (!used.has(candidate)) return candidate;
+  }
+}

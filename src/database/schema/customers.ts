@@ -35,7 +35,8 @@ CREATE TABLE systems (${RECORD_COLUMNS},
   sort_key TEXT NOT NULL,
   search_text TEXT NOT NULL
 ) STRICT;
-CREATE INDEX systems_by_customer ON systems (customer_id, sort_key, id);
+-- search_text makes this a covering index for the customer search.
+CREATE INDEX systems_by_customer ON systems (customer_id, sort_key, id, search_text);
 
 CREATE TABLE attachments (${RECORD_COLUMNS},
   customer_id TEXT REFERENCES customers ON DELETE CASCADE,
@@ -43,7 +44,7 @@ CREATE TABLE attachments (${RECORD_COLUMNS},
   kind TEXT NOT NULL CHECK (kind IN ('photo', 'pdf')),
   category TEXT NOT NULL CHECK (category IN
     ('contract', 'fgasRegister', 'certificate', 'floorPlan', 'invoice', 'other')),
-  title TEXT NOT NULL,
+  title TEXT NOT NULL CHECK (title <> ''),
   path TEXT NOT NULL,
   CHECK ((customer_id IS NULL) <> (system_id IS NULL))
 ) STRICT;

@@ -1,6 +1,50 @@
-import type { Customer } from '@/domain/customer';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
 
-// PLACEHOLDER
-export function CustomerPicker(_props: { onSelect(customer: Customer): void; onClose(): void }) {
-  return null;
+import { EmptyState } from '@/components/EmptyState';
+import { ListRow } from '@/components/ListRow';
+import { searchCustomers } from '@/database/customerSearch';
+import type { Customer } from '@/domain/customer';
+import { usePagedQuery } from '@/hooks/usePagedQuery';
+
+import { CustomerAvatar } from './CustomerAvatar';
+import { SearchSheet } from './SearchSheet';
+
+interface CustomerPickerProps {
+  /** The parent unmounts the picker after either callback. */
+  onSelect(customer: Customer): void;
+  onClose(): void;
+}
+
+export function CustomerPicker({ onSelect, onClose }: CustomerPickerProps) {
+  const { t } = useTranslation();
+  const [searchText, setSearchText] = useState('');
+  const query = usePagedQuery(['customers', searchText], (session, page) =>
+    searchCustomers(session, searchText, page),
+  );
+  return (
+    <SearchSheet
+      title={t('customers.pickerTitle')}
+      placeholder={t('customers.searchPlaceholder')}
+      searchText={searchText}
+      onChangeSearchText={setSearchText}
+      onClose={onClose}
+      query={query}
+      renderRow={(customer) => (
+        <ListRow
+          title={customer.name}
+          subtitle={customer.address}
+          leading={<CustomerAvatar name={customer.name} />}
+          onPress={() => onSelect(customer)}
+        />
+      )}
+      emptyState={
+        <EmptyState
+          icon="people"
+          title={t('customers.empty.title')}
+          message={t('customers.empty.pickerMessage')}
+        />
+      }
+    />
+  );
 }

@@ -1,10 +1,50 @@
-import type { System } from '@/domain/system';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
 
-// PLACEHOLDER
-export function SystemPicker(_props: {
+import { EmptyState } from '@/components/EmptyState';
+import { searchSystems } from '@/database/customerSearch';
+import type { System } from '@/domain/system';
+import { usePagedQuery } from '@/hooks/usePagedQuery';
+
+import { SearchSheet } from '../customers/SearchSheet';
+import { SystemRow } from './SystemRow';
+
+interface SystemPickerProps {
+  /** Omit it to list the systems of every customer. */
   customerId?: string;
+  /** The parent unmounts the picker after either callback. */
   onSelect(system: System): void;
   onClose(): void;
-}) {
-  return null;
+}
+
+export function SystemPicker({ customerId, onSelect, onClose }: SystemPickerProps) {
+  const { t } = useTranslation();
+  const [searchText, setSearchText] = useState('');
+  const query = usePagedQuery(['systemSearch', customerId, searchText], (session, page) =>
+    searchSystems(session, { query: searchText, customerId }, page),
+  );
+  return (
+    <SearchSheet
+      title={t('systems.pickerTitle')}
+      placeholder={t('systems.searchPlaceholder')}
+      searchText={searchText}
+      onChangeSearchText={setSearchText}
+      onClose={onClose}
+      query={query}
+      renderRow={(system) => (
+        <SystemRow
+          system={system}
+          customerName={customerId ? undefined : system.customerName}
+          onPress={() => onSelect(system)}
+        />
+      )}
+      emptyState={
+        <EmptyState
+          icon="snow"
+          title={t('systems.empty.title')}
+          message={t('systems.empty.pickerMessage')}
+        />
+      }
+    />
+  );
 }

@@ -1,0 +1,135 @@
+import { addCalendarDays, type CalendarDate, parseCalendarDate } from '@/domain/calendarDate';
+import type { Reminder, ReminderFields } from '@/domain/reminder';
+
+import type { Session } from './connection';
+import {
+  buildSelectList,
+  deleteRecord,
+  insertRecord,
+  type Page,
+  queryCount,
+  type StoredRow,
+  updateRecord,
+} from './records';
+
+const REMINDER_COLUMNS = buildSelectList('reminders', [
+  'id',
+  'title',
+  'at',
+  'priority',
+  'customerId',
+  'jobId',
+  'calendarEventId',
+  'done',
+] satisfies (keyof Reminder)[]);
+
+/** A recheck's reminder is hidden with the other statutory dates. */
+const IS_VISIBLE = '(job_id IS NULL OR (SELECT shows_statutory_dates FROM profile))';
+/** Listing both values of `done` lets SQLite use the index on `(done, at)`. */
+const IS_IN_RANGE = `done IN (0, 1) AND at >= ? AND at < ? AND ${IS_VISIBLE}`;
+
+const toStartInstant = (date: CalendarDate) => parseCalendarDate(date).toISOString();
+const toEndInstant = (date: CalendarDate) => toStartInstant(addCalendarDays(date, 1));
+
+async function queryReminders(
+  session: Session,
+  condition: string,
+  parameters: string[],
+  { limit, offset }: Page,
+): Promise<Reminder[]> {
+  const rows = await session.queryRows<StoredRow<Reminder>>(
+    `SELECT ${REMINDER_COLUMNS}, customers.name AS customerName
+     FROM reminders LEFT JOIN customers ON customers.id = reminders.customer_id
+     WHERE ${condition} ORDER BY at, reminders.rowid LIMIT ? OFFSET ?`,
+    [...parameters, limit, offset],
+  );
+  return rows.map((row) => ({ ...row, done: row.done === 1 }));
+}
+
+export function insertReminder(
+  session: Session,
+  fields: ReminderFields & { jobId?: string | null },
+): Promise<string> {
+  return insertRecord(session, 'reminders', { ...fields, done: false });
+}
+
+export function updateReminder(
+  session: Session,
+  id: string,
+  changes: Partial<ReminderFields & Pick<Reminder, 'done' | 'calendarEventId'>>,
+): Promise<void> {
+  return updateRecord(session, 'reminders', id, changes);
+}
+
+export function deleteReminder(session: Session, id: string): Promise<void> {
+  return deleteRecord(session, 'reminders', id);
+}
+
+export async function completeJobReminders(session: Session, jobId: string): Promise<void> {
+  await session.runStatement('UPDATE reminders SET done = 1, updated_at = ? WHERE job_id = ?', [
+    new Date().toISOString(),
+    jobId,
+  ]);
+}
+
+export async function findReminder(session: Session, id: string): Promise<Reminder | null> {
+  const [reminder] = await queryReminders(session, 'reminders.id = ?', [id], {
+    offset: 0,
+    limit: 1,
+  });
+  return reminder ?? null;
+}
+
+/** Earliest first, up to the end of `lastDate` if one is given. */
+export function listOpenReminders(
+  session: Session,
+  page: Page,
+  lastDate?: CalendarDate,
+): Promise<Reminder[]> {
+  const isOpen = `done = 0 AND ${IS_VISIBLE}`;
+  return lastDate === undefined
+    ? queryReminders(session, isOpen, [], page)
+    : queryReminders(session, `${isOpen} AND at < ?`, [toEndInstant(lastDate)], page);
+}
+
+export function countOpenReminders(session: Session, lastDate: CalendarDate): Promise<number> {
+  return queryCount(
+    session,
+    `SELECT count(*) AS count FROM reminders WHERE done = 0 AND at < ? AND ${IS_VISIBLE}`,
+    [toEndInstant(lastDate)],
+  );
+}
+
+/** The earliest open reminders after `now`. */
+export function listFutureReminders(
+  session: Session,
+  now: Date,
+  limit: number,
+): Promise<Reminder[]> {
+  return queryReminders(session, `done = 0 AND at > ? AND ${IS_VISIBLE}`, [now.toISOString()], {
+    offset: 0,
+    limit,
+  });
+}
+
+/** Open and done. */
+export function listDayReminders(
+  session: Session,
+  date: CalendarDate,
+  page: Page,
+): Promise<Reminder[]> {
+  return queryReminders(session, IS_IN_RANGE, [toStartInstant(date), toEndInstant(date)], page);
+}
+
+/** Of the open and done reminders from `firstDate` to `lastDate`, inclusive. */
+export async function listReminderInstants(
+  session: Session,
+  firstDate: CalendarDate,
+  lastDate: CalendarDate,
+): Promise<string[]> {
+  const rows = await session.queryRows<{ at: string }>(
+    `SELECT at FROM reminders WHERE ${IS_IN_RANGE}`,
+    [toStartInstant(firstDate), toEndInstant(lastDate)],
+  );
+  return rows.map((row) => row.at);
+}

@@ -8,6 +8,9 @@ export const LEAK_CHECK_RESULTS = ['noLeak', 'leakFound', 'leakRepaired'] as con
 export const LEAK_CHECK_METHODS = ['electronic', 'bubble', 'dye', 'pressure', 'indirect'] as const;
 export const REFRIGERANT_ORIGINS = ['virgin', 'recycled', 'reclaimed'] as const;
 
+/** A report inlines every photo, and the phone must hold that HTML in memory. */
+export const MAXIMUM_JOB_PHOTO_COUNT = 40;
+
 export type JobKind = (typeof JOB_KINDS)[number];
 export type JobStatus = 'planned' | 'inProgress' | 'done' | 'cancelled';
 export type LeakCheckResult = (typeof LEAK_CHECK_RESULTS)[number];
@@ -90,6 +93,7 @@ export interface Job {
   /** The first day of a planned recheck's window. */
   earliestDate: CalendarDate | null;
   startedAt: string | null;
+  checklistTemplateId: string | null;
   checklist: ChecklistItem[];
   readings: JobReadings;
   leakCheck: LeakCheckRecord | null;
@@ -103,4 +107,14 @@ export interface Job {
   reportNumber: string | null;
   logoPath: string | null;
   snapshot: JobSnapshot | null;
+}
+
+/** The fields that the job screen saves on every change. */
+export type JobDraft = Pick<
+  Job,
+  'checklistTemplateId' | 'checklist' | 'readings' | 'leakCheck' | 'notes'
+>;
+
+export function isJobOpen({ status }: Pick<Job, 'status'>): boolean {
+  return status === 'planned' || status === 'inProgress';
 }

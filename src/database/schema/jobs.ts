@@ -2,6 +2,8 @@ import { RECORD_COLUMNS } from './recordColumns';
 
 export const JOBS_SCHEMA = `
 CREATE TABLE checklist_templates (${RECORD_COLUMNS},
+  -- Set if the row holds the user's edits to a built-in template.
+  built_in_id TEXT UNIQUE,
   name TEXT NOT NULL CHECK (name <> ''),
   items TEXT NOT NULL CHECK (json_valid(items))
 ) STRICT;
@@ -27,6 +29,7 @@ CREATE TABLE jobs (${RECORD_COLUMNS},
   logo_path TEXT,
   notes TEXT NOT NULL DEFAULT '',
   readings TEXT NOT NULL CHECK (json_valid(readings)),
+  checklist_template_id TEXT,
   checklist TEXT NOT NULL CHECK (json_valid(checklist)),
   snapshot TEXT CHECK (snapshot IS NULL OR json_valid(snapshot)),
   CHECK ((status = 'done') = (done_date IS NOT NULL AND snapshot IS NOT NULL))

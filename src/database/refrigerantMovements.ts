@@ -1,0 +1,45 @@
+import type { RefrigerantMovement } from '@/domain/job';
+
+import type { Session } from './connection';
+import { assertJobOpen } from './jobs';
+import { buildSelectList, deleteRecord, insertRecord, updateRecord } from './records';
+
+export const MOVEMENT_COLUMNS = buildSelectList('refrigerant_movements', [
+  'id',
+  'direction',
+  'refrigerantCode',
+  'quantityKg',
+  'origin',
+  'facility',
+  'cylinderNumber',
+] satisfies (keyof RefrigerantMovement)[]);
+
+export function listRefrigerantMovements(
+  session: Session,
+  jobId: string,
+): Promise<RefrigerantMovement[]> {
+  return session.queryRows(
+    `SELECT ${MOVEMENT_COLUMNS} FROM refrigerant_movements WHERE job_id = ? ORDER BY rowid`,
+    [jobId],
+  );
+}
+
+/** Inserts a movement that has no `id`. The system's nominal charge never changes. */
+export async function saveRefrigerantMovement(
+  session: Session,
+  jobId: string,
+  { id, ...fields }: Omit<RefrigerantMovement, 'id'> & { id?: string },
+): Promise<void> {
+  await assertJobOpen(session, jobId);
+  if (id) await updateRecord(session, 'refrigerant_movements', id, fields);
+  else await insertRecord(session, 'refrigerant_movements', { ...fields, jobId });
+}
+
+export async function deleteRefrigerantMovement(
+  session: Session,
+  jobId: string,
+  id: string,
+): Promise<void> {
+  await assertJobOpen(session, jobId);
+  await deleteRecord(session, 'refrigerant_movements', id);
+}

@@ -4,12 +4,39 @@ export const MANUALS_SCHEMA = `
 CREATE TABLE manuals (${RECORD_COLUMNS},
   title TEXT NOT NULL CHECK (title <> ''),
   -- The file of a PDF manual; NULL for a photographed one.
-  pdf_path TEXT
+  pdf_path TEXT,
+  page_count INTEGER NOT NULL CHECK (page_count > 0),
+  last_page_number INTEGER NOT NULL DEFAULT 1 CHECK (last_page_number BETWEEN 1 AND page_count),
+  sort_key TEXT NOT NULL,
+  search_text TEXT NOT NULL
 ) STRICT;
+CREATE INDEX manuals_by_title ON manuals (sort_key, id);
 
 CREATE TABLE manual_pages (
+  -- The rowid in manual_page_index. It is explicit because VACUUM can renumber an implicit one.
+  id INTEGER PRIMARY KEY,
   manual_id TEXT NOT NULL REFERENCES manuals ON DELETE CASCADE,
+  page_number INTEGER NOT NULL CHECK (page_number > 0),
   -- The photo of a photographed page; NULL in a PDF manual.
-  image_path TEXT
+  image_path TEXT,
+  state TEXT NOT NULL DEFAULT 'pending' CHECK (state IN ('pending', 'indexed', 'failed')),
+  attempt_count INTEGER NOT NULL DEFAULT 0,
+  text TEXT NOT NULL DEFAULT '',
+  UNIQUE (manual_id, page_number)
 ) STRICT;
+CREATE INDEX manual_pages_by_state ON manual_pages (state, manual_id, page_number);
+
+-- buildIndexTokens normalizes both columns, so the tokenizer only has to split at spaces.
+CREATE VIRTUAL TABLE manual_page_index USING fts5(
+  words, suffixes, tokenize = 'ascii', prefix = '1 2', content = '', contentless_delete = 1
+);
+CREATE TRIGGER manual_pages_delete_index AFTER DELETE ON manual_pages WHEN old.state = 'indexed'
+  BEGIN DELETE FROM manual_page_index WHERE rowid = old.id; END;
+
+CREATE TABLE system_manuals (
+  system_id TEXT NOT NULL REFERENCES systems ON DELETE CASCADE,
+  manual_id TEXT NOT NULL REFERENCES manuals ON DELETE CASCADE,
+  PRIMARY KEY (system_id, manual_id)
+) STRICT;
+CREATE INDEX system_manuals_by_manual ON system_manuals (manual_id);
 `;

@@ -1,6 +1,8 @@
 import { useImperativeHandle, useRef } from 'react';
 import SignatureCanvas, { type SignatureViewRef } from 'react-native-signature-canvas';
 
+import { lightTheme } from '@/theme';
+
 import type { SignaturePadProps } from '../views';
 import { awaitWithTimeout } from './timeout';
 
@@ -35,8 +37,8 @@ export function SignaturePad({ ref, onStrokeEnd }: SignaturePadProps) {
     <SignatureCanvas
       ref={canvasRef}
       // The image is printed, so it is the same in both themes. A colour change would erase it.
-      penColor="black"
-      backgroundColor="white"
+      penColor={lightTheme.colors.ink}
+      backgroundColor={lightTheme.colors.paper}
       minWidth={1}
       maxWidth={3}
       imageType="image/png"

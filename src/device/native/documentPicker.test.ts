@@ -19,7 +19,7 @@ beforeEach(() => {
 it("stores the file under a generated name and returns the user's name", async () => {
   const picked = await pickDocument();
   expect(picked).toEqual({
-    path: expect.stringMatching(/^cache\/picked\/[0-9a-f-]{36}\.pdf$/),
+    path: expect.stringMatching(/^cache\/temporary\/[0-9a-f-]{36}\/picked\.pdf$/),
     name: '50% load.PDF',
     sizeBytes: 6,
   });
@@ -40,7 +40,7 @@ it('leaves no partial file when the copy fails', async () => {
     throw new Error('ENOSPC');
   });
   await expect(pickDocument()).rejects.toThrow('ENOSPC');
-  expect(await fileStore.listDirectory('cache/picked')).toEqual([]);
+  expect(await fileStore.listDirectory('cache/temporary')).toEqual([]);
 });
 
 it('returns null when the user cancels', async () => {

@@ -20,7 +20,7 @@ export function createDocumentPicker(): DocumentPicker {
       try {
         await (copyToCacheDirectory ? source.move(target) : source.copy(target));
       } catch (error) {
-        if (target.exists) target.delete();
+        target.parentDirectory.delete();
         throw error;
       }
       return { path, name: asset.name, sizeBytes: target.size };

@@ -3,7 +3,8 @@ import { Directory, File, Paths } from 'expo-file-system';
 
 import { CACHE_DIRECTORY } from '../fileStore';
 
-const PICKED_DIRECTORY = `${CACHE_DIRECTORY}/picked`;
+// `deleteOrphanFiles` removes the old children of this directory.
+const TEMPORARY_DIRECTORY = `${CACHE_DIRECTORY}/temporary`;
 
 /**
  * `CACHE_DIRECTORY` is a subdirectory of the system cache, so that listing or deleting it leaves
@@ -35,10 +36,13 @@ export function toAbsolutePath(entry: File | Directory): string {
   return decodeURIComponent(entry.uri.replace(/^file:\/\//, '')).replace(/\/$/, '');
 }
 
-/** A unique cache path for a picked file. Only the extension of `sourceName` is kept. */
+/**
+ * A cache path for a picked file, which keeps only the extension of `sourceName`. The file may
+ * carry an old modification time, so a new directory records its age.
+ */
 export function createPickedPath(sourceName: string): string {
   const extension = /\.[a-z0-9]{1,8}$/i.exec(sourceName)?.[0] ?? '';
-  return `${PICKED_DIRECTORY}/${randomUUID()}${extension.toLowerCase()}`;
+  return `${TEMPORARY_DIRECTORY}/${randomUUID()}/picked${extension.toLowerCase()}`;
 }
 
 /** Moves a library's output file from `sourceUri` into the file store. */

@@ -27,7 +27,7 @@ it('returns the photo taken, in its original format', async () => {
   launchCameraAsync.mockResolvedValueOnce(createResult('a.heic'));
   expect(await picker.takePhoto()).toEqual({
     status: 'picked',
-    paths: [expect.stringMatching(/^cache\/picked\/.+\.heic$/)],
+    paths: [expect.stringMatching(/^cache\/temporary\/.+\.heic$/)],
   });
 });
 

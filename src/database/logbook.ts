@@ -1,5 +1,10 @@
 import type { LeakCheckRecord, RefrigerantMovement } from '@/domain/job';
-import type { DatedReadings, LogbookEntry, LogbookSummary, RefrigerantTotal } from '@/domain/logbook';
+import type {
+  DatedReadings,
+  LogbookEntry,
+  LogbookSummary,
+  RefrigerantTotal,
+} from '@/domain/logbook';
 
 import type { Session } from './connection';
 import { type Page, queryFirstRow } from './records';

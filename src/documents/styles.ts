@@ -20,7 +20,6 @@ body {
 table { width: 100%; border-collapse: collapse; table-layout: fixed; font: inherit; }
 th, td { text-align: left; vertical-align: top; font-weight: 400; }
 tr, .unbreakable { break-inside: avoid; page-break-inside: avoid; }
-.new-page { break-before: page; page-break-before: always; }
 strong { font-weight: 700; }
 .right { text-align: right; }
 .secondary { color: ${textSecondary}; font-size: 8.5pt; font-weight: 400; }
@@ -41,6 +40,11 @@ strong { font-weight: 700; }
 h1 { color: ${primary}; font-size: 22pt; line-height: 1.12; letter-spacing: -0.02em; }
 .subtitle { margin-top: 2pt; color: ${textSecondary}; font-size: 11pt; }
 .prominent { font-size: 11pt; font-weight: 700; }
+
+.job-page { break-before: page; page-break-before: always; }
+.job-page .title-block { margin: 0 0 7pt; }
+.job-page h1 { font-size: 16pt; }
+.job-page .subtitle { font-size: 9.5pt; }
 
 .summary { margin-top: 15pt; }
 .gutter { width: 22pt; }

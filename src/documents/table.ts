@@ -32,13 +32,24 @@ export function renderTable({ columns, rows, totalRow }: Table): Html {
   return html`<table class="ruled">
     <colgroup>
       ${columns.map(
-        ({ widthPercent }) => html`<col style="width: ${widthPercent ? `${widthPercent}%` : 'auto'}" />`,
+        ({ widthPercent }) =>
+          html`<col style="width: ${widthPercent ? `${widthPercent}%` : 'auto'}" />`,
       )}
     </colgroup>
     ${header}
     <tbody>
-      ${rows.map((cells) => html`<tr>${renderCells(cells)}</tr>`)}
-      ${totalRow && html`<tr class="total">${renderCells(totalRow)}</tr>`}
+      ${rows.map(
+        (cells) =>
+          html`<tr>
+            ${renderCells(cells)}
+          </tr>`,
+      )}
+      ${
+        totalRow &&
+        html`<tr class="total">
+          ${renderCells(totalRow)}
+        </tr>`
+      }
     </tbody>
   </table>`;
 }

@@ -45,7 +45,10 @@ export interface RefrigerantTotal {
 }
 
 /** `null` for an unlisted refrigerant, whose GWP belongs to a system and not to its name. */
-export function calculateAddedTonnes({ refrigerantCode, addedKg }: RefrigerantTotal): number | null {
+export function calculateAddedTonnes({
+  refrigerantCode,
+  addedKg,
+}: RefrigerantTotal): number | null {
   const refrigerant = findRefrigerant(refrigerantCode);
   return refrigerant && Big(addedKg).times(refrigerant.gwp).div(1000).toNumber();
 }

@@ -1,0 +1,38 @@
+import { joinDetails, renderHighlights, renderSummary } from './blocks';
+import type { ClosedJob } from './closedJob';
+import { buildDocument } from './frame';
+import { listJobHighlights, renderJobSections } from './jobSections';
+import { buildCustomerPanel, buildSystemPanel } from './panels';
+import { arrangePhotoRows } from './photoSection';
+import type { DocumentLocale, PrintableDocument } from './printableDocument';
+import { renderSignature } from './signatureSection';
+
+export function buildJobReport(job: ClosedJob, locale: DocumentLocale): PrintableDocument {
+  const { t, formats } = locale;
+  const { business, customer, system } = job.snapshot;
+  const title = t('documents.report.title');
+  const numberedTitle = `${title} ${job.reportNumber}`;
+  const date = formats.formatDate(job.doneDate);
+  return buildDocument(
+    {
+      business,
+      logoPath: job.logoPath,
+      title,
+      references: [
+        { label: t('documents.number'), value: job.reportNumber },
+        { label: t('documents.date'), value: date },
+      ],
+      nameParts: [numberedTitle, customer.name, system.label],
+      body: [
+        renderSummary([buildCustomerPanel(customer, locale), buildSystemPanel(system, locale)]),
+        renderHighlights(listJobHighlights(job, locale)),
+        renderJobSections(job, arrangePhotoRows(job.photos), locale),
+        renderSignature(
+          { ...job, business, reference: joinDetails([numberedTitle, date]) },
+          locale,
+        ),
+      ],
+    },
+    locale,
+  );
+}

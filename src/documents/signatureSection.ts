@@ -1,0 +1,52 @@
+import type { BusinessDetails } from '@/domain/profile';
+import { describeCertificate } from '@/i18n/logbookTexts';
+
+import { joinDetails, renderColumns, renderDetail } from './blocks';
+import { embedImage, type Html, html, type HtmlContent } from './html';
+import type { DocumentLocale } from './printableDocument';
+
+export interface Signing {
+  business: BusinessDetails;
+  signaturePath: string | null;
+  signerName: string;
+  isCustomerUnavailable: boolean;
+  /** Names what was signed, because the signature can be alone on the last page. */
+  reference: string;
+}
+
+function renderParty(label: string, mark: HtmlContent, name: string, detail: string): Html {
+  return html`<p class="label">${label}</p>
+    <table>
+      <tr>
+        <td class="signature-box">${mark}</td>
+      </tr>
+    </table>
+    <p class="signature-line"><strong>${name}</strong></p>
+    ${renderDetail(detail)}`;
+}
+
+export function renderSignature(signing: Signing, { t }: DocumentLocale): Html {
+  const { business, signaturePath, signerName, isCustomerUnavailable, reference } = signing;
+  const label = t('documents.signature.title');
+  const absence = isCustomerUnavailable
+    ? t('documents.signature.unavailable')
+    : t('documents.signature.notSigned');
+  const technician = renderParty(
+    t('documents.technician'),
+    null,
+    business.technicianName || business.businessName,
+    joinDetails([
+      business.technicianName && business.businessName,
+      describeCertificate(business, t),
+    ]),
+  );
+  const customer = signaturePath
+    ? renderParty(
+        label,
+        embedImage({ path: signaturePath, kind: 'signature', label }),
+        signerName,
+        reference,
+      )
+    : renderParty(label, null, absence, reference);
+  return html`<section class="unbreakable">${renderColumns([technician, customer])}</section>`;
+}

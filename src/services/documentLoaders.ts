@@ -1,0 +1,98 @@
+import type { Session } from '@/database/connection';
+import { findCustomer } from '@/database/customers';
+import { listJobPhotos } from '@/database/jobPhotos';
+import { findJob } from '@/database/jobs';
+import { getLogbookSummary, listLogbookEntries } from '@/database/logbook';
+import { getProfile } from '@/database/profile';
+import { listRefrigerantMovements } from '@/database/refrigerantMovements';
+import { getSystemDueDates } from '@/database/systemDueDates';
+import { findSystem, listCustomerSystems } from '@/database/systems';
+import { findVisit } from '@/database/visits';
+import type { ClosedJob } from '@/documents/closedJob';
+import { buildCustomerSheet } from '@/documents/customerSheet';
+import { buildJobReport } from '@/documents/jobReport';
+import { buildLogbookReport } from '@/documents/logbookReport';
+import { buildVisitReport, type FinishedVisit } from '@/documents/visitReport';
+import { toCalendarDate } from '@/domain/calendarDate';
+
+import type { DocumentLoader } from './shareDocument';
+
+async function findClosedJob(session: Session, jobId: string): Promise<ClosedJob | null> {
+  const job = await findJob(session, jobId);
+  if (!job) return null;
+  const { doneDate, reportNumber, snapshot } = job;
+  if (!doneDate || !reportNumber || !snapshot) throw new Error(`jobId=${jobId} is not closed`);
+  return {
+    ...job,
+    doneDate,
+    reportNumber,
+    snapshot,
+    movements: await listRefrigerantMovements(session, jobId),
+    photos: await listJobPhotos(session, jobId),
+  };
+}
+
+export function createJobReportLoader(jobId: string): DocumentLoader {
+  return async (session, locale) => {
+    const job = await findClosedJob(session, jobId);
+    return job && buildJobReport(job, locale);
+  };
+}
+
+export function createVisitReportLoader(visitId: string): DocumentLoader {
+  return async (session, locale) => {
+    const visit = await findVisit(session, visitId);
+    if (!visit) return null;
+    const { number, doneDate, snapshot } = visit;
+    if (!number || !doneDate || !snapshot) throw new Error(`visitId=${visitId} is not finished`);
+    const entries: FinishedVisit['entries'] = [];
+    for (const entry of visit.entries) {
+      entries.push({
+        ...entry,
+        job: entry.jobId ? await findClosedJob(session, entry.jobId) : null,
+      });
+    }
+    return buildVisitReport({ ...visit, number, doneDate, snapshot, entries }, locale);
+  };
+}
+
+export function createCustomerSheetLoader(customerId: string): DocumentLoader {
+  return async (session, locale) => {
+    const customer = await findCustomer(session, customerId);
+    if (!customer) return null;
+    const profile = await getProfile(session);
+    return buildCustomerSheet(
+      {
+        profile,
+        customer,
+        systems: await listCustomerSystems(session, customerId),
+        dueDatesBySystemId: await getSystemDueDates(
+          session,
+          customerId,
+          profile.showsStatutoryDates,
+        ),
+        today: toCalendarDate(new Date()),
+      },
+      locale,
+    );
+  };
+}
+
+export function createLogbookLoader(systemId: string): DocumentLoader {
+  return async (session, locale) => {
+    const system = await findSystem(session, systemId);
+    const customer = system && (await findCustomer(session, system.customerId));
+    if (!system || !customer) return null;
+    return buildLogbookReport(
+      {
+        profile: await getProfile(session),
+        customer,
+        system,
+        summary: await getLogbookSummary(session, systemId),
+        entries: (await listLogbookEntries(session, systemId)).reverse(),
+        today: toCalendarDate(new Date()),
+      },
+      locale,
+    );
+  };
+}

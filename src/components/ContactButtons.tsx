@@ -6,7 +6,7 @@ import { showConfirm } from '@/stores/dialogStore';
 
 import { IconButton } from './IconButton';
 import { Row } from './Row';
-import { showToast } from './ToastHost';
+import { useCopyText } from './useCopyText';
 
 interface ContactButtonsProps {
   name: string;
@@ -17,13 +17,12 @@ interface ContactButtonsProps {
 /** Call and navigate. An empty `phone` or `address` hides its button. */
 export function ContactButtons({ name, phone, address }: ContactButtonsProps) {
   const { t } = useTranslation();
-  const { shell, sharing } = useServiceContext().device;
+  const { shell } = useServiceContext().device;
+  const copyText = useCopyText();
 
   async function offerCopy(title: string, text: string) {
     const confirmLabel = t('customers.copy');
-    if (!(await showConfirm({ title, message: text, confirmLabel }))) return;
-    await sharing.copyText(text);
-    showToast(t('common.copied'));
+    if (await showConfirm({ title, message: text, confirmLabel })) await copyText(text);
   }
 
   const call = useAction(async () => {

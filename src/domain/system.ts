@@ -4,6 +4,8 @@ export const MAXIMUM_CHARGE_KG = 10_000;
 /** Above the GWP of every refrigerant; SF₆, the highest regulated gas, has 24,300. */
 export const MAXIMUM_GWP = 30_000;
 
+export const SYSTEM_FLAGS = ['hasLeakDetection', 'isHermeticallySealed', 'isResidential'] as const;
+
 export interface SystemFields {
   label: string;
   brand: string;

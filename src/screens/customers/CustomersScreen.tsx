@@ -1,10 +1,82 @@
-import { Screen } from '@/components/Screen';
+import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
 
-// PLACEHOLDER
+import { Button } from '@/components/Button';
+import { EmptyState } from '@/components/EmptyState';
+import { IconButton } from '@/components/IconButton';
+import { NoMatchesState } from '@/components/NoMatchesState';
+import { PagedList } from '@/components/PagedList';
+import { Screen } from '@/components/Screen';
+import { SearchField } from '@/components/SearchField';
+import { assertCanAddCustomers, countCustomers } from '@/database/customers';
+import { searchCustomers } from '@/database/customerSearch';
+import { useAction } from '@/hooks/useAction';
+import { useDatabaseQuery } from '@/hooks/useDatabaseQuery';
+import { usePagedQuery } from '@/hooks/usePagedQuery';
+import { useServiceContext } from '@/hooks/useServiceContext';
+import { useIsPro } from '@/stores/profileStore';
+
+import { CustomerRow } from './CustomerRow';
+import { FreeLimitCard } from './FreeLimitCard';
+
 export function CustomersScreen() {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { database } = useServiceContext();
+  const isPro = useIsPro();
+  const [searchText, setSearchText] = useState('');
+  const { data: customerCount = 0 } = useDatabaseQuery(['customerCount'], countCustomers);
+  const query = usePagedQuery(['customers', searchText], (session, page) =>
+    searchCustomers(session, searchText, page),
+  );
+
+  const addCustomer = useAction(async () => {
+    await assertCanAddCustomers(database, 1);
+    navigation.navigate('CustomerEditor', {});
+  });
+
+  const showsFreeLimit = !isPro && customerCount > 0 && searchText === '';
+  const emptyState = (
+    <EmptyState
+      icon="people"
+      title={t('customers.empty.title')}
+      message={t('customers.empty.message')}
+    >
+      <Button label={t('customers.empty.action')} icon="add" onPress={addCustomer.run} />
+    </EmptyState>
+  );
+
   return (
-    <Screen title="Customers" isTab>
-      {null}
+    <Screen
+      title={t('common.tabs.Customers')}
+      isTab
+      isScrollable={false}
+      actions={
+        <IconButton
+          icon="add"
+          label={t('customers.add')}
+          variant="header"
+          onPress={addCustomer.run}
+        />
+      }
+      headerContent={
+        (customerCount > 0 || searchText !== '') && (
+          <SearchField
+            isOnHeader
+            placeholder={t('customers.searchPlaceholder')}
+            value={searchText}
+            onChangeText={setSearchText}
+          />
+        )
+      }
+    >
+      <PagedList
+        query={query}
+        header={showsFreeLimit ? <FreeLimitCard customerCount={customerCount} /> : undefined}
+        renderRow={(customer) => <CustomerRow customer={customer} />}
+        emptyState={searchText === '' ? emptyState : <NoMatchesState />}
+      />
     </Screen>
   );
 }

@@ -1,0 +1,29 @@
+import type { DeletionCounts } from '@/database/deletionCounts';
+import type { Translate } from '@/i18n';
+import { showConfirm } from '@/stores/dialogStore';
+
+const RECORD_KINDS = ['systems', 'plans', 'jobs', 'quotes', 'files'] as const;
+
+/** Asks before deleting the customer or system called `name`, and lists what goes with it. */
+export function confirmDeletion(
+  t: Translate,
+  name: string,
+  counts: DeletionCounts,
+): Promise<boolean> {
+  const lines = RECORD_KINDS.filter((kind) => counts[kind] > 0).map(
+    (kind) => `• ${t(`customers.deletion.counts.${kind}`, { count: counts[kind] })}`,
+  );
+  const paragraphs = [
+    lines.length > 0 && [t('customers.deletion.alsoDeletes'), ...lines].join('\n'),
+    counts.fgasRecords > 0 && t('customers.deletion.retention', { count: counts.fgasRecords }),
+    t('customers.deletion.isPermanent'),
+  ];
+  return showConfirm({
+    title: t('customers.deletion.title', { name }),
+    message: paragraphs.filter(Boolean).join('\n\n'),
+    icon: 'trash',
+    tone: 'danger',
+    confirmLabel: t('common.delete'),
+    isDestructive: true,
+  });
+}

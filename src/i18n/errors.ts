@@ -14,9 +14,16 @@ export class LocalizedError extends Error {
 // Neither SQLite's driver nor the file system has an error code for a full disk.
 const DISK_FULL_PATTERN = /disk is full|no space left|ENOSPC|enough space|out of space/i;
 
+export function describeCause(error: unknown): string {
+  return error instanceof Error ? error.message : String(error);
+}
+
+export function isDiskFullError(error: unknown): boolean {
+  return DISK_FULL_PATTERN.test(describeCause(error));
+}
+
 export function describeError(error: unknown, t: Translate): string {
   if (error instanceof LocalizedError) return t(error.translationKey, error.values);
-  const detail = error instanceof Error ? error.message : String(error);
-  if (DISK_FULL_PATTERN.test(detail)) return t('common.errors.diskFull');
-  return t('common.errors.unexpected', { detail });
+  if (isDiskFullError(error)) return t('common.errors.diskFull');
+  return t('common.errors.unexpected', { detail: describeCause(error) });
 }

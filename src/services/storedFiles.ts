@@ -32,6 +32,15 @@ export async function assertFreeSpace(fileStore: FileStore, sizeBytes: number): 
   }
 }
 
+/** The size of each stored file, by its path. `root` is a directory prefix that ends in `/`. */
+export async function listStoredFileSizes(
+  fileStore: FileStore,
+  root = '',
+): Promise<Map<string, number>> {
+  const entries = await fileStore.listDirectory(root + FILES_DIRECTORY);
+  return new Map(entries.map(({ name, sizeBytes }) => [`${FILES_DIRECTORY}/${name}`, sizeBytes]));
+}
+
 /** A path for a scratch or shared file named `fileName`. A later launch deletes it. */
 export function createTemporaryPath({ device }: ServiceContext, fileName: string): string {
   return `${TEMPORARY_DIRECTORY}/${device.createId()}/${fileName}`;
@@ -75,23 +84,33 @@ export async function runTransactionReleasingFiles<Result>(
   return result;
 }
 
-/** Deletes what an interrupted save, delete or share left behind. */
-export async function deleteOrphanFiles(context: ServiceContext, now = new Date()): Promise<void> {
+/** Deletes what an interrupted save, delete, share or restore left behind. */
+export async function deleteOrphanFiles(context: ServiceContext): Promise<void> {
   const { fileStore } = context.device;
-  async function listOldPaths(directory: string) {
-    return (await fileStore.listDirectory(directory))
-      .filter((entry) => now.getTime() - entry.modifiedAtMs > MINIMUM_ORPHAN_AGE_MS)
-      .map((entry) => `${directory}/${entry.name}`);
-  }
-
+  const cutoffMs = Date.now() - MINIMUM_ORPHAN_AGE_MS;
   await deleteReleasedFiles(context);
-  await deleteFiles(fileStore, await listOldPaths(TEMPORARY_DIRECTORY));
-  const oldPaths = await listOldPaths(FILES_DIRECTORY);
-  const referencedPaths = new Set(await listReferencedPaths(context.database));
-  await deleteFiles(
-    fileStore,
-    oldPaths.filter((path) => !referencedPaths.has(path)),
-  );
+  await deleteFiles(fileStore, await listPathsBefore(fileStore, TEMPORARY_DIRECTORY, cutoffMs));
+  await deleteUnreferencedFiles(context, cutoffMs);
+}
+
+/** Deletes the stored files that no row refers to and that were last modified before `cutoffMs`. */
+export function deleteUnreferencedFiles(context: ServiceContext, cutoffMs: number): Promise<void> {
+  const { fileStore } = context.device;
+  // The transaction holds the queue, so a restore cannot adopt a file that is about to go.
+  return context.database.runTransaction(async (session) => {
+    const paths = await listPathsBefore(fileStore, FILES_DIRECTORY, cutoffMs);
+    const referencedPaths = new Set(await listReferencedPaths(session));
+    await deleteFiles(
+      fileStore,
+      paths.filter((path) => !referencedPaths.has(path)),
+    );
+  });
+}
+
+async function listPathsBefore(fileStore: FileStore, directory: string, cutoffMs: number) {
+  return (await fileStore.listDirectory(directory))
+    .filter((entry) => entry.modifiedAtMs < cutoffMs)
+    .map((entry) => `${directory}/${entry.name}`);
 }
 
 // A failure here must not fail the write that has already committed: the orphan sweep retries.

@@ -1,4 +1,5 @@
 import type { Session } from '../connection';
+import { BACKUP_STATE_SCHEMA } from './backupState';
 import { CUSTOMERS_SCHEMA } from './customers';
 import { JOBS_SCHEMA } from './jobs';
 import { MANUALS_SCHEMA } from './manuals';
@@ -23,6 +24,7 @@ export function createInitialSchema(session: Session): Promise<void> {
     QUOTES_SCHEMA,
     MANUALS_SCHEMA,
     STORED_FILES_SCHEMA,
+    BACKUP_STATE_SCHEMA,
   ];
   return session.executeScript(scripts.join(''));
 }

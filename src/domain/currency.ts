@@ -1,8 +1,14 @@
+// The ISO 4217 table is bundled because Hermes cannot list currencies.
 import { code as findCurrency, codes as listCodes } from 'currency-codes';
 
-/** Every ISO 4217 code, from a bundled table: Hermes cannot list them. */
-export function listCurrencyCodes(): string[] {
-  return listCodes();
+const COMMON_CURRENCIES = ['EUR', 'USD', 'GBP', 'CHF'];
+
+/** ISO 4217 codes whose code or English name holds `query`, the likeliest first. */
+export function searchCurrencies(query: string, selectedCode: string): string[] {
+  const term = query.trim().toUpperCase();
+  return [...new Set([selectedCode, ...COMMON_CURRENCIES, ...listCodes()])].filter(
+    (code) => code.includes(term) || findCurrency(code)?.currency.toUpperCase().includes(term),
+  );
 }
 
 export function isCurrencyCode(currency: string): boolean {

@@ -80,8 +80,8 @@ function buildEntryRow(entry: LogbookEntry, { t, formats }: DocumentLocale): Htm
 function renderEntries(entries: LogbookEntry[], locale: DocumentLocale): HtmlContent {
   const { t } = locale;
   if (entries.length === 0)
-    return renderTextSection(t('logbook.records'), t('logbook.empty.title'));
-  return renderTableSection(t('logbook.records'), {
+    return renderTextSection(t('logbook.sections.records'), t('logbook.empty.title'));
+  return renderTableSection(t('logbook.sections.records'), {
     columns: [
       { title: t('documents.date'), widthPercent: 15 },
       { title: t('documents.leakCheck.title') },

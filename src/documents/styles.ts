@@ -43,6 +43,7 @@ h1 { color: ${primary}; font-size: 22pt; line-height: 1.12; letter-spacing: -0.0
 
 .job-page { break-before: page; page-break-before: always; }
 .job-page .title-block { margin: 0 0 7pt; }
+.system-line { padding-top: 6pt; border-top: 2pt solid ${primary}; font-size: 8.5pt; }
 .job-page h1 { font-size: 16pt; }
 .job-page .subtitle { font-size: 9.5pt; }
 

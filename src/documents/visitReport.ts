@@ -129,7 +129,7 @@ function renderJobPage(
         { label: t('documents.date'), value: formats.formatDate(job.doneDate) },
       ],
     })}
-    <p class="paragraph">
+    <p class="system-line">
       ${joinDetails([
         text,
         ...facts.map((fact) => fact.value && t('documents.labelledValue', { ...fact })),

@@ -5,6 +5,9 @@ import type { JobKind, JobReadings, LeakCheckRecord, RefrigerantMovement } from 
 import type { BusinessDetails } from './profile';
 import { findRefrigerant } from './refrigerants/catalog';
 
+/** How many of a system's latest jobs with readings the trend charts show. */
+export const TREND_JOB_COUNT = 24;
+
 /** A closed job that recorded a leak check or moved refrigerant. */
 export interface LogbookEntry extends Pick<
   BusinessDetails,

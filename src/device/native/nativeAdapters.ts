@@ -22,7 +22,7 @@ import { createSharing } from './sharing';
 import { createShell } from './shell';
 import { SignaturePad } from './SignaturePad';
 import { createSqlDriver } from './sqlDriver';
-import { createTextRecognizer } from './textRecognizer';
+import { recognizeText } from './textRecognizer';
 import { createZipArchive } from './zipArchive';
 
 // With inline requires, a getter defers each view and its library until a screen reads it.
@@ -59,7 +59,8 @@ export function createNativeAdapters(): DeviceAdapters {
     sharing: createSharing(),
     shell: createShell(),
     sqlDriver: createSqlDriver(),
-    textRecognizer: createTextRecognizer(),
+    // Metro does not inline ML Kit's default import, so its whole adapter module is deferred.
+    textRecognizer: { recognizeText: (imagePath) => recognizeText(imagePath) },
     views,
     zipArchive: createZipArchive(),
   };

@@ -1,4 +1,5 @@
-/** What the customer and system screens load. Each is `null` once its record is deleted. */
+/** What the customer, system and archive screens load. Each is `null` once its record is deleted. */
+import type { AttachmentOwner } from '@/domain/attachment';
 import { buildDuplicateLabel, EMPTY_SYSTEM_FIELDS, type SystemFields } from '@/domain/system';
 
 import type { Session } from './connection';
@@ -23,6 +24,11 @@ export async function loadSystemOverview(session: Session, systemId: string) {
   const system = await findSystem(session, systemId);
   const customer = system && (await findCustomer(session, system.customerId));
   return system && customer && { system, customer };
+}
+
+export async function findOwnerName(session: Session, { ownerType, ownerId }: AttachmentOwner) {
+  if (ownerType === 'customer') return (await findCustomer(session, ownerId))?.name ?? null;
+  return (await findSystem(session, ownerId))?.label ?? null;
 }
 
 export interface SystemEditorData {

@@ -1,6 +1,7 @@
-/** The rules for a customer's and a system's typed fields. The editors and the importer share them. */
+/** The rules for the typed fields of the customer file. The editors and the importer share them. */
 import { z } from 'zod';
 
+import { ATTACHMENT_CATEGORIES } from '@/domain/attachment';
 import type { CustomerFields } from '@/domain/customer';
 import { parseNumberInput } from '@/domain/decimalInput';
 import { normalizeRefrigerantCode } from '@/domain/refrigerants/catalog';
@@ -34,6 +35,10 @@ export function createCustomerSchema(t: Translate) {
     contactName: createTextSchema(t),
     contactPhone: createTextSchema(t),
   }) satisfies z.ZodType<CustomerFields>;
+}
+
+export function createAttachmentSchema(t: Translate) {
+  return z.object({ title: createRequiredTextSchema(t), category: z.enum(ATTACHMENT_CATEGORIES) });
 }
 
 export function formatSystemInput(system: SystemFields, formats: Formats): SystemInput {

@@ -14,7 +14,7 @@ export function ArchiveRow(owner: AttachmentOwner) {
     <ListRow
       title={t('archive.title')}
       subtitle={
-        totalCount > 0 ? t('archive.fileCount', { count: totalCount }) : t('archive.rowHint')
+        totalCount > 0 ? t('archive.fileCount', { count: totalCount }) : t('archive.emptyTitle')
       }
       icon="folder-open"
       onPress={() => navigation.navigate('Archive', owner)}

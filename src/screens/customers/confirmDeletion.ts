@@ -4,18 +4,18 @@ import { showConfirm } from '@/stores/dialogStore';
 
 const RECORD_KINDS = ['systems', 'plans', 'jobs', 'quotes', 'files'] as const;
 
-/** Asks before deleting the customer or system called `name`, and lists what goes with it. */
+/** Asks before deleting the record called `name`, and lists what goes with it. */
 export function confirmDeletion(
   t: Translate,
   name: string,
-  counts: DeletionCounts,
+  counts: Partial<DeletionCounts> = {},
 ): Promise<boolean> {
-  const lines = RECORD_KINDS.filter((kind) => counts[kind] > 0).map(
+  const lines = RECORD_KINDS.filter((kind) => counts[kind]).map(
     (kind) => `• ${t(`customers.deletion.counts.${kind}`, { count: counts[kind] })}`,
   );
   const paragraphs = [
     lines.length > 0 && [t('customers.deletion.alsoDeletes'), ...lines].join('\n'),
-    counts.fgasRecords > 0 && t('customers.deletion.retention', { count: counts.fgasRecords }),
+    counts.fgasRecords && t('customers.deletion.retention', { count: counts.fgasRecords }),
     t('customers.deletion.isPermanent'),
   ];
   return showConfirm({

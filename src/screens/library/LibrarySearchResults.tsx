@@ -1,0 +1,45 @@
+import { useTranslation } from 'react-i18next';
+
+import { ListCard } from '@/components/ListCard';
+import { SectionTitle } from '@/components/SectionTitle';
+import { listManuals } from '@/database/manuals';
+import { splitSearchTerms } from '@/domain/searchText';
+import { useDatabaseQuery } from '@/hooks/useDatabaseQuery';
+
+import { ManualRow } from './ManualRow';
+import { PageResultList } from './PageResultList';
+
+/** More would push the page results under the keyboard. */
+const MAXIMUM_TITLE_MATCH_COUNT = 3;
+
+interface LibrarySearchResultsProps {
+  searchText: string;
+  onOpen(manualId: string, pageNumber?: number): void;
+}
+
+/** The manuals whose title matches, then the matching pages of all manuals. */
+export function LibrarySearchResults({ searchText, onOpen }: LibrarySearchResultsProps) {
+  const { t } = useTranslation();
+  const { data: manuals = [] } = useDatabaseQuery(['manualTitles', searchText], async (session) =>
+    splitSearchTerms(searchText).length === 0
+      ? []
+      : listManuals(session, searchText, { offset: 0, limit: MAXIMUM_TITLE_MATCH_COUNT }),
+  );
+  const titleMatches = (
+    <>
+      <SectionTitle title={t('library.title')} />
+      <ListCard>
+        {manuals.map((manual) => (
+          <ManualRow key={manual.id} manual={manual} onPress={() => onOpen(manual.id)} />
+        ))}
+      </ListCard>
+    </>
+  );
+  return (
+    <PageResultList
+      search={{ query: searchText }}
+      otherResults={manuals.length > 0 ? titleMatches : undefined}
+      onSelect={({ manualId, pageNumber }) => onOpen(manualId, pageNumber)}
+    />
+  );
+}

@@ -1,0 +1,29 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { IconButton } from '@/components/IconButton';
+import { Row } from '@/components/Row';
+import { Stack } from '@/components/Stack';
+
+interface UnlinkableRowProps {
+  /** Names the row in the button's label. */
+  name: string;
+  onUnlink(): void;
+  children: ReactNode;
+}
+
+export function UnlinkableRow({ name, onUnlink, children }: UnlinkableRowProps) {
+  const { t } = useTranslation();
+  return (
+    <Row gap="xs">
+      <Stack grow>{children}</Stack>
+      <IconButton
+        icon="close-circle-outline"
+        label={t('library.systems.unlink', { name })}
+        variant="plain"
+        color="textSecondary"
+        onPress={onUnlink}
+      />
+    </Row>
+  );
+}

@@ -1,9 +1,13 @@
-/** The stock-in tally. Call each function that writes inside a transaction. */
+/** The stock-in tally. Call `incrementStockInLine` and `commitStockIn` inside a transaction. */
 import { addQuantities, isPositiveQty, type PartLine } from '@/domain/part';
 
 import type { Session } from './connection';
 import { deleteRecord, insertRecord, queryCount, queryFirstRow, updateRecord } from './records';
 import { recordStockMovements, type StockChange } from './stockMovements';
+
+export interface StockInLine extends PartLine {
+  stockQty: string;
+}
 
 export async function incrementStockInLine(session: Session, partId: string): Promise<void> {
   const line = await queryFirstRow<{ id: string; qty: string }>(
@@ -23,7 +27,7 @@ export function setStockInLineQty(session: Session, lineId: string, qty: string)
 }
 
 /** Newest first. */
-export function listStockInLines(session: Session): Promise<PartLine[]> {
+export function listStockInLines(session: Session): Promise<StockInLine[]> {
   return session.queryRows(
     `SELECT lines.id, parts.code, parts.name, lines.qty, parts.qty AS stockQty
      FROM stock_in_lines AS lines JOIN parts ON parts.id = lines.part_id

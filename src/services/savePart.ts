@@ -23,11 +23,14 @@ export class DuplicatePartError extends LocalizedError {
   }
 }
 
+/** `partId` is the part being edited, which may keep its own barcode. */
+export async function assertBarcodeIsUnique(session: Session, barcode: string, partId?: string) {
+  const owner = await findPartByBarcode(session, barcode);
+  if (owner && owner.id !== partId) throw new DuplicatePartError('barcode', owner);
+}
+
 async function assertPartIsUnique(session: Session, details: PartDetails, partId?: string) {
-  const barcodeOwner = await findPartByBarcode(session, details.barcode ?? '');
-  if (barcodeOwner && barcodeOwner.id !== partId) {
-    throw new DuplicatePartError('barcode', barcodeOwner);
-  }
+  await assertBarcodeIsUnique(session, details.barcode ?? '', partId);
   const codeOwner = await findPartByCode(session, details.code);
   if (codeOwner && codeOwner.id !== partId) throw new DuplicatePartError('code', codeOwner);
 }

@@ -1,6 +1,11 @@
-import { Screen } from '@/components/Screen';
+import type { ScreenProps } from '@/routes';
 
-// PLACEHOLDER
-export function ScannerScreen() {
-  return <Screen title="Scanner">{null}</Screen>;
+import { JobScanner } from './JobScanner';
+import { StockScanner } from './StockScanner';
+
+export function ScannerScreen({ navigation, route: { params } }: ScreenProps<'Scanner'>) {
+  if (params.mode === 'job') return <JobScanner jobId={params.jobId} />;
+  return (
+    <StockScanner mode={params.mode} onChangeMode={(mode) => navigation.setParams({ mode })} />
+  );
 }

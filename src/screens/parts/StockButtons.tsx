@@ -1,0 +1,50 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Button } from '@/components/Button';
+import { addStock, correctStock } from '@/database/stockMovements';
+import { isNegativeQty, type Part, QTY_FRACTION_DIGITS } from '@/domain/part';
+import { useServiceContext } from '@/hooks/useServiceContext';
+
+import { QtySheet } from './QtySheet';
+
+const SMALLEST_QTY = 1 / 10 ** QTY_FRACTION_DIGITS;
+
+export function StockButtons({ part }: { part: Part }) {
+  const { t } = useTranslation();
+  const { database } = useServiceContext();
+  const [openSheet, setOpenSheet] = useState<'add' | 'correct' | null>(null);
+  const closeSheet = () => setOpenSheet(null);
+  return (
+    <>
+      <Button
+        label={t('parts.correctStock.title')}
+        variant="secondary"
+        onPress={() => setOpenSheet('correct')}
+      />
+      <Button label={t('parts.addStock.title')} icon="add" onPress={() => setOpenSheet('add')} />
+      {openSheet === 'add' && (
+        <QtySheet
+          title={t('parts.addStock.title')}
+          label={t('parts.addStock.label')}
+          initialQty="1"
+          minimum={SMALLEST_QTY}
+          onSave={(qty) => database.runTransaction((session) => addStock(session, part.id, qty))}
+          onClose={closeSheet}
+        />
+      )}
+      {openSheet === 'correct' && (
+        <QtySheet
+          title={t('parts.correctStock.title')}
+          label={t('parts.correctStock.label')}
+          hint={t('parts.correctStock.hint')}
+          initialQty={isNegativeQty(part.qty) ? '0' : part.qty}
+          onSave={(qty) =>
+            database.runTransaction((session) => correctStock(session, part.id, qty))
+          }
+          onClose={closeSheet}
+        />
+      )}
+    </>
+  );
+}

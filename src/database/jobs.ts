@@ -107,6 +107,12 @@ export async function findJob(session: Session, id: string): Promise<Job | null>
   return row && parseJobRow(row);
 }
 
+export async function getJob(session: Session, id: string): Promise<Job> {
+  const job = await findJob(session, id);
+  if (!job) throw new Error(`table=jobs has no record with id=${id}`);
+  return job;
+}
+
 /** Call inside the transaction that writes to a job or to one of its child tables. */
 export async function assertJobOpen(session: Session, id: string): Promise<void> {
   const sql = `SELECT id FROM jobs WHERE id = ? AND ${OPEN_JOB_CONDITION}`;
@@ -136,20 +142,13 @@ export async function saveJobDraft(
   );
 }
 
-export interface OpenJob {
-  id: string;
-  planId: string | null;
-  kind: JobKind;
-  status: 'planned' | 'inProgress';
-  earliestDate: CalendarDate | null;
-}
-
-export function listOpenSystemJobs(session: Session, systemId: string): Promise<OpenJob[]> {
-  return session.queryRows(
-    `SELECT id, plan_id AS planId, kind, status, earliest_date AS earliestDate FROM jobs
+export async function listOpenSystemJobs(session: Session, systemId: string): Promise<Job[]> {
+  const rows = await session.queryRows<JobRow>(
+    `SELECT ${JOB_COLUMNS} FROM jobs
      WHERE system_id = ? AND done_date IS NULL AND status <> 'cancelled' ORDER BY created_at`,
     [systemId],
   );
+  return rows.map(parseJobRow);
 }
 
 export async function findLastTemplateId(

@@ -43,3 +43,10 @@ export async function deleteRefrigerantMovement(
   await assertJobOpen(session, jobId);
   await deleteRecord(session, 'refrigerant_movements', id);
 }
+
+export async function deleteAllRefrigerantMovements(
+  session: Session,
+  jobId: string,
+): Promise<void> {
+  await session.runStatement('DELETE FROM refrigerant_movements WHERE job_id = ?', [jobId]);
+}

@@ -88,9 +88,11 @@ export function listCustomerVisits(session: Session, customerId: string): Promis
   );
 }
 
-export function listOpenVisits(session: Session): Promise<{ id: string; customerName: string }[]> {
+export function listOpenVisits(
+  session: Session,
+): Promise<{ id: string; customerId: string; customerName: string }[]> {
   return session.queryRows(
-    `SELECT visits.id, customers.name AS customerName
+    `SELECT visits.id, customers.id AS customerId, customers.name AS customerName
      FROM visits JOIN customers ON customers.id = visits.customer_id
      WHERE done_date IS NULL`,
   );

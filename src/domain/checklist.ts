@@ -46,7 +46,6 @@ export function countPendingItems(checklist: ChecklistItem[]): number {
   return checklist.filter((item) => item.status === 'pending').length;
 }
 
-export function countFaults(checklist: ChecklistItem[]): number {
-  return checklist.filter((item) => item.status === 'checked' && item.faultNote.trim() !== '')
-    .length;
+export function hasFault({ status, faultNote }: ChecklistItem): boolean {
+  return status === 'checked' && faultNote.trim() !== '';
 }

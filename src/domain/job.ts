@@ -7,6 +7,7 @@ export const JOB_KINDS = ['service', 'repair', 'installation', 'leakRecheck'] as
 export const LEAK_CHECK_RESULTS = ['noLeak', 'leakFound', 'leakRepaired'] as const;
 export const LEAK_CHECK_METHODS = ['electronic', 'bubble', 'dye', 'pressure', 'indirect'] as const;
 export const REFRIGERANT_ORIGINS = ['virgin', 'recycled', 'reclaimed'] as const;
+export const JOB_PHOTO_KINDS = ['before', 'after'] as const;
 
 /** A report inlines every photo, and the phone must hold that HTML in memory. */
 export const MAXIMUM_JOB_PHOTO_COUNT = 40;
@@ -61,7 +62,7 @@ export interface RefrigerantMovement {
 
 export interface JobPhoto {
   id: string;
-  kind: 'before' | 'after';
+  kind: (typeof JOB_PHOTO_KINDS)[number];
   path: string;
 }
 

@@ -42,3 +42,9 @@ export function findNextEntry(entries: VisitEntry[], jobId: string): VisitEntry 
   const otherEntries = [...entries.slice(index + 1), ...entries.slice(0, Math.max(index, 0))];
   return listRemainingEntries(otherEntries)[0] ?? null;
 }
+
+export function canFinishVisit(entries: VisitEntry[]): boolean {
+  return (
+    listRemainingEntries(entries).length === 0 && entries.some(({ status }) => status === 'done')
+  );
+}

@@ -2,6 +2,7 @@ import type { Session } from '@/database/connection';
 import { findCustomer } from '@/database/customers';
 import { getProfile } from '@/database/profile';
 import { findSystem } from '@/database/systems';
+import type { Customer } from '@/domain/customer';
 import type { JobSnapshot } from '@/domain/job';
 import type { System } from '@/domain/system';
 
@@ -11,12 +12,16 @@ export async function getSystem(session: Session, id: string): Promise<System> {
   return system;
 }
 
+export async function getCustomer(session: Session, id: string): Promise<Customer> {
+  const customer = await findCustomer(session, id);
+  if (!customer) throw new Error(`table=customers has no record with id=${id}`);
+  return customer;
+}
+
 /** The business and the customer as they are now, for a signed document to keep. */
 export async function captureParties(session: Session, customerId: string) {
   const profile = await getProfile(session);
-  const customerRecord = await findCustomer(session, customerId);
-  if (!customerRecord) throw new Error(`table=customers has no record with id=${customerId}`);
-  const { id: _id, ...customer } = customerRecord;
+  const { id: _id, ...customer } = await getCustomer(session, customerId);
   const business = {
     businessName: profile.businessName,
     address: profile.address,

@@ -9,6 +9,7 @@ import type { JobKind } from '@/domain/job';
 import { createEmptyReadings } from '@/domain/jobReadings';
 import { calculateAtmosphericPressureBar } from '@/domain/units';
 
+import { findDuePlanId } from './advancePlan';
 import { getSystem } from './jobSnapshot';
 import type { ServiceContext } from './serviceContext';
 
@@ -51,13 +52,19 @@ export async function insertStartedJob(
   });
 }
 
-/** Resumes the plan's open job or the system's open recheck, or else inserts a job. */
+/**
+ * Resumes the plan's open job or the system's open recheck, or else inserts a job. A service on a
+ * due system is its plan's job, even without `planId`.
+ */
 export async function resumeOrInsertJob(session: Session, request: JobRequest): Promise<string> {
-  const { systemId, kind, planId } = request;
+  const { systemId, kind } = request;
+  const today = toCalendarDate(new Date());
+  const planId =
+    request.planId ?? (kind === 'service' ? await findDuePlanId(session, systemId, today) : null);
   const resumedJob = (await listOpenSystemJobs(session, systemId)).find((job) =>
     planId ? job.planId === planId : kind === 'leakRecheck' && job.kind === kind,
   );
-  const jobId = resumedJob?.id ?? (await insertStartedJob(session, request));
+  const jobId = resumedJob?.id ?? (await insertStartedJob(session, { systemId, kind, planId }));
   if (kind === 'service') await linkJobToOpenVisit(session, systemId, jobId);
   return jobId;
 }

@@ -1,6 +1,40 @@
-import { Screen } from '@/components/Screen';
+import { useTranslation } from 'react-i18next';
 
-// PLACEHOLDER
-export function JobScreen() {
-  return <Screen title="Job">{null}</Screen>;
+import { EmptyState } from '@/components/EmptyState';
+import { QueryScreen } from '@/components/QueryScreen';
+import { Screen } from '@/components/Screen';
+import { isJobOpen } from '@/domain/job';
+import { useDatabaseQuery } from '@/hooks/useDatabaseQuery';
+import type { ScreenProps } from '@/routes';
+import { type JobDetails, loadJobDetails } from '@/services/jobDetails';
+
+import { ClosedJobView } from './ClosedJobView';
+import { OpenJobView } from './OpenJobView';
+
+export function JobScreen({ route }: ScreenProps<'Job'>) {
+  const { jobId } = route.params;
+  const { t } = useTranslation();
+  const query = useDatabaseQuery(['job', jobId], (session) => loadJobDetails(session, jobId));
+
+  function renderJob(details: JobDetails) {
+    const { job, system } = details;
+    if (isJobOpen(job)) return <OpenJobView key={job.id} details={details} />;
+    if (job.snapshot) return <ClosedJobView details={details} snapshot={job.snapshot} />;
+    return (
+      <Screen title={system.label}>
+        <EmptyState
+          icon="close-circle"
+          tone="neutral"
+          title={t('jobs.cancel.doneTitle')}
+          message={t('jobs.errors.notOpen')}
+        />
+      </Screen>
+    );
+  }
+
+  return (
+    <QueryScreen title={t('jobs.title')} query={query}>
+      {renderJob}
+    </QueryScreen>
+  );
 }

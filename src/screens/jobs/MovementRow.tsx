@@ -1,0 +1,31 @@
+import { useTranslation } from 'react-i18next';
+
+import { ListRow } from '@/components/ListRow';
+import type { RefrigerantMovement } from '@/domain/job';
+import { useFormats } from '@/stores/profileStore';
+
+interface MovementRowProps {
+  movement: RefrigerantMovement;
+  onPress?(): void;
+}
+
+export function MovementRow({ movement, onPress }: MovementRowProps) {
+  const { direction, quantityKg, refrigerantCode, origin, facility, cylinderNumber } = movement;
+  const { t } = useTranslation();
+  const { mass } = useFormats();
+  const details = [
+    t(`jobs.direction.${direction}`),
+    origin && t(`jobs.origin.${origin}`),
+    facility,
+    cylinderNumber && t('jobs.refrigerant.cylinder', { number: cylinderNumber }),
+  ];
+  return (
+    <ListRow
+      title={`${mass.format(Number(quantityKg))} ${refrigerantCode}`}
+      subtitle={details.filter(Boolean).join(' · ')}
+      icon={direction === 'added' ? 'arrow-down' : 'arrow-up'}
+      tone={direction === 'added' ? 'info' : 'success'}
+      onPress={onPress}
+    />
+  );
+}

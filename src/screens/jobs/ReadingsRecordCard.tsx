@@ -1,0 +1,42 @@
+import { useTranslation } from 'react-i18next';
+
+import { AppText } from '@/components/AppText';
+import { Card } from '@/components/Card';
+import { Columns } from '@/components/Columns';
+import { LabeledValue } from '@/components/LabeledValue';
+import { Stack } from '@/components/Stack';
+import type { JobReadings } from '@/domain/job';
+import { hasAnyReading } from '@/domain/jobReadings';
+import { useFormats } from '@/stores/profileStore';
+
+import { createReadingMeasures, type ReadingName } from './readingMeasures';
+
+export function ReadingsRecordCard({ readings }: { readings: JobReadings }) {
+  const { t } = useTranslation();
+  const measures = createReadingMeasures(useFormats(), readings);
+  if (!hasAnyReading(readings)) return null;
+
+  function renderReading(name: ReadingName) {
+    const value = readings[name];
+    if (value === null) return null;
+    const isImplausible = (name === 'superheatK' || name === 'subcoolingK') && value < 0;
+    return (
+      <Stack key={name}>
+        <LabeledValue label={t(`jobs.readings.${name}`)} value={measures[name].format(value)} />
+        {isImplausible && (
+          <AppText variant="label" color="danger">
+            {t('jobs.closed.checkReadings')}
+          </AppText>
+        )}
+      </Stack>
+    );
+  }
+
+  return (
+    <Card title={t('jobs.steps.readings')}>
+      <Columns minimumWidth={120}>
+        {(Object.keys(measures) as ReadingName[]).map(renderReading)}
+      </Columns>
+    </Card>
+  );
+}

@@ -1,0 +1,31 @@
+import type { Session } from '@/database/connection';
+import { listUsedParts } from '@/database/jobParts';
+import { listJobPhotos } from '@/database/jobPhotos';
+import { findJob, findLastReadings, listOpenSystemJobs } from '@/database/jobs';
+import { listRefrigerantMovements } from '@/database/refrigerantMovements';
+import { findJobVisit } from '@/database/visits';
+
+import { checkRequiresLeakCheck } from './closeJob';
+import { getCustomer, getSystem } from './jobSnapshot';
+
+export type JobDetails = NonNullable<Awaited<ReturnType<typeof loadJobDetails>>>;
+
+/** Everything that the job screen shows. */
+export async function loadJobDetails(session: Session, jobId: string) {
+  const job = await findJob(session, jobId);
+  if (!job) return null;
+  const system = await getSystem(session, job.systemId);
+  const openJobs = await listOpenSystemJobs(session, system.id);
+  return {
+    job,
+    system,
+    customer: await getCustomer(session, system.customerId),
+    photos: await listJobPhotos(session, jobId),
+    partCount: (await listUsedParts(session, jobId)).length,
+    movements: await listRefrigerantMovements(session, jobId),
+    lastVisit: await findLastReadings(session, system.id),
+    requiresLeakCheck: await checkRequiresLeakCheck(session, job),
+    visit: await findJobVisit(session, jobId),
+    recheck: openJobs.find(({ earliestDate }) => earliestDate !== null) ?? null,
+  };
+}

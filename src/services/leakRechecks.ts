@@ -1,0 +1,67 @@
+import { addDays } from 'date-fns/addDays';
+
+import type { Session } from '@/database/connection';
+import { insertJob, listOpenSystemJobs, updateOpenJob } from '@/database/jobs';
+import { getProfile } from '@/database/profile';
+import { completeJobReminders, insertReminder } from '@/database/reminders';
+import { toCalendarDate } from '@/domain/calendarDate';
+import type { LeakCheckResult } from '@/domain/job';
+import { calculateRecheckWindow } from '@/domain/jobClosing';
+import { assessLeakCheck } from '@/domain/leakCheck';
+import type { System } from '@/domain/system';
+import { getTranslator } from '@/i18n';
+import { createFormats } from '@/i18n/formats';
+import type { DeviceLocale } from '@/device/shell';
+
+import { prepareJob } from './startJob';
+
+interface RecordedLeakCheck {
+  system: System;
+  result: LeakCheckResult;
+  doneAt: Date;
+  locale: DeviceLocale;
+}
+
+/** A system with an unknown charge may be subject to checks, so it gets its recheck too. */
+export function isRecheckRequired(system: System, showsStatutoryDates: boolean): boolean {
+  return showsStatutoryDates && assessLeakCheck(system).status !== 'notRequired';
+}
+
+async function scheduleRecheck(session: Session, { system, doneAt, locale }: RecordedLeakCheck) {
+  const profile = await getProfile(session);
+  if (!isRecheckRequired(system, profile.showsStatutoryDates)) return;
+  const { earliestDate, latestDate } = calculateRecheckWindow(toCalendarDate(doneAt));
+  const openJobs = await listOpenSystemJobs(session, system.id);
+  if (openJobs.some((job) => job.earliestDate === earliestDate)) return;
+
+  const jobId = await insertJob(session, {
+    ...(await prepareJob(session, { systemId: system.id, kind: 'leakRecheck' })),
+    status: 'planned',
+    earliestDate,
+    scheduledFor: latestDate,
+  });
+  await insertReminder(session, {
+    title: getTranslator(profile.language)('jobs.recheck.reminderTitle', {
+      system: system.label,
+      date: createFormats(profile, locale).formatDate(latestDate),
+    }),
+    at: addDays(doneAt, 1).toISOString(),
+    priority: 'high',
+    customerId: system.customerId,
+    jobId,
+  });
+}
+
+/**
+ * Call inside the transaction that closes a job with a leak check, after the job is marked done.
+ * The check replaces each planned recheck whose window has opened, and a repair schedules one.
+ */
+export async function updateRechecks(session: Session, check: RecordedLeakCheck): Promise<void> {
+  const doneDate = toCalendarDate(check.doneAt);
+  for (const { id, status, earliestDate } of await listOpenSystemJobs(session, check.system.id)) {
+    if (status !== 'planned' || earliestDate === null || earliestDate > doneDate) continue;
+    await updateOpenJob(session, id, { status: 'cancelled' });
+    await completeJobReminders(session, id);
+  }
+  if (check.result === 'leakRepaired') await scheduleRecheck(session, check);
+}

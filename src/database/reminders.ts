@@ -80,18 +80,21 @@ export async function findReminder(session: Session, id: string): Promise<Remind
   return reminder ?? null;
 }
 
-/** Earliest first, up to the end of `lastDate` if one is given. */
-export function listOpenReminders(
+/** The open reminders and, so that a mistaken tap can be undone, those completed `today`. */
+export function listCurrentReminders(
   session: Session,
+  today: CalendarDate,
   page: Page,
-  lastDate?: CalendarDate,
 ): Promise<Reminder[]> {
-  const isOpen = `done = 0 AND ${IS_VISIBLE}`;
-  return lastDate === undefined
-    ? queryReminders(session, isOpen, [], page)
-    : queryReminders(session, `${isOpen} AND at < ?`, [toEndInstant(lastDate)], page);
+  return queryReminders(
+    session,
+    `(done = 0 OR (done = 1 AND reminders.updated_at >= ?)) AND ${IS_VISIBLE}`,
+    [toStartInstant(today)],
+    page,
+  );
 }
 
+/** Up to the end of `lastDate`. */
 export function countOpenReminders(session: Session, lastDate: CalendarDate): Promise<number> {
   return queryCount(
     session,

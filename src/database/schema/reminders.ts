@@ -12,6 +12,7 @@ CREATE TABLE reminders (${RECORD_COLUMNS},
   done INTEGER NOT NULL
 ) STRICT;
 CREATE INDEX reminders_by_time ON reminders (done, at);
+CREATE INDEX reminders_by_update ON reminders (done, updated_at);
 CREATE INDEX reminders_by_customer ON reminders (customer_id);
 CREATE INDEX reminders_by_job ON reminders (job_id);
 `;

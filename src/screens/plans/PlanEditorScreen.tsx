@@ -1,6 +1,21 @@
-import { Screen } from '@/components/Screen';
+import { useTranslation } from 'react-i18next';
 
-// PLACEHOLDER
-export function PlanEditorScreen() {
-  return <Screen title="PlanEditor">{null}</Screen>;
+import { QueryScreen } from '@/components/QueryScreen';
+import { useDatabaseQuery } from '@/hooks/useDatabaseQuery';
+import type { ScreenProps } from '@/routes';
+
+import { loadPlanEditorData } from './planEditorData';
+import { PlanForm } from './PlanForm';
+
+export function PlanEditorScreen({ route }: ScreenProps<'PlanEditor'>) {
+  const { systemId } = route.params;
+  const { t } = useTranslation();
+  const query = useDatabaseQuery(['planEditor', systemId], (session) =>
+    loadPlanEditorData(session, systemId),
+  );
+  return (
+    <QueryScreen title={t('plans.title')} query={query}>
+      {(data) => <PlanForm {...data} />}
+    </QueryScreen>
+  );
 }

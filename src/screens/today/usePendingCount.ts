@@ -1,4 +1,8 @@
-// PLACEHOLDER
+import { useDueScope } from './useDueScope';
+import { useTodayCounts } from './useTodayCounts';
+
+/** Services and reminders that are overdue or due today. */
 export function usePendingCount(): number {
-  return 0;
+  const counts = useTodayCounts(useDueScope());
+  return counts ? counts.overdue + counts.dueToday + counts.reminders : 0;
 }

@@ -7,7 +7,7 @@ import { ListRow } from '@/components/ListRow';
 import { PagedList } from '@/components/PagedList';
 import { Screen } from '@/components/Screen';
 import { SectionTitle } from '@/components/SectionTitle';
-import { showToast } from '@/components/ToastHost';
+import { useCopyText } from '@/components/useCopyText';
 import { listParts } from '@/database/parts';
 import { buildOrderListText } from '@/documents/orderList';
 import { calculateOrderQty, type Part } from '@/domain/part';
@@ -24,6 +24,7 @@ export function OrderListScreen({ navigation }: ScreenProps<'OrderList'>) {
   const formats = useFormats();
   const { businessName } = useProfile();
   const { database, device } = useServiceContext();
+  const copyText = useCopyText();
   const query = usePagedQuery(['orderList'], (session, page) =>
     listParts(session, { view: 'lowStockOnly' }, page),
   );
@@ -35,10 +36,7 @@ export function OrderListScreen({ navigation }: ScreenProps<'OrderList'>) {
   }
 
   const shareList = useAction(async () => device.sharing.shareText(await loadOrderText()));
-  const copyList = useAction(async () => {
-    await device.sharing.copyText(await loadOrderText());
-    showToast(t('common.copied'));
-  });
+  const copyList = useAction(async () => copyText(await loadOrderText()));
 
   function renderRow(part: Part) {
     const stock = t('parts.order.stock', {

@@ -1,3 +1,4 @@
+import { allocateDocumentNumber } from '@/database/numberSequences';
 import { insertRecord } from '@/database/records';
 import { insertVisit, markVisitFinished } from '@/database/visits';
 import { captureParties } from '@/services/jobSnapshot';
@@ -46,7 +47,7 @@ export function addFinishedVisit({ database }, customerId, entries, overrides = 
     }
     await markVisitFinished(session, visitId, {
       ...(await captureParties(session, customerId)),
-      number: '2027-001',
+      number: await allocateDocumentNumber(session, 'visit', 2027),
       doneDate: '2027-01-05',
       signaturePath: null,
       signerName: '',

@@ -90,34 +90,17 @@ export async function listRecentReadings(
     .reverse();
 }
 
-/** The years in which a closed job moved refrigerant, newest first. */
-export async function listMovementYears(session: Session): Promise<number[]> {
-  // Steps back one year at a time through the date index instead of reading every movement.
-  const selectLatestYear = (upperBound: string) =>
-    `SELECT substr(done_date, 1, 4) FROM jobs WHERE done_date < ${upperBound}
-       AND EXISTS (SELECT 1 FROM refrigerant_movements WHERE job_id = jobs.id)
-     ORDER BY done_date DESC LIMIT 1`;
-  const rows = await session.queryRows<{ year: string }>(
-    `WITH RECURSIVE years (year) AS (
-       SELECT (${selectLatestYear("'9999'")})
-       UNION ALL SELECT (${selectLatestYear('year')}) FROM years WHERE year IS NOT NULL
-     ) SELECT year FROM years WHERE year IS NOT NULL`,
-  );
-  return rows.map(({ year }) => Number(year));
-}
-
-/** The most used refrigerant first. */
-export function listRefrigerantTotals(session: Session, year: number): Promise<RefrigerantTotal[]> {
+/** The latest year first, and within a year the most used refrigerant. */
+export function listRefrigerantTotals(session: Session): Promise<RefrigerantTotal[]> {
+  // CROSS JOIN makes SQLite start from the movements, which are far fewer than the jobs.
   return session.queryRows(
-    `SELECT refrigerant_code AS refrigerantCode,
+    `SELECT CAST(substr(done_date, 1, 4) AS INTEGER) AS year, refrigerant_code AS refrigerantCode,
        ${buildKilogramSum("direction = 'added'")} AS addedKg,
        ${buildKilogramSum("direction = 'added' AND origin = 'virgin'")} AS virginKg,
        ${buildKilogramSum("direction = 'added' AND origin = 'recycled'")} AS recycledKg,
        ${buildKilogramSum("direction = 'added' AND origin = 'reclaimed'")} AS reclaimedKg,
        ${buildKilogramSum("direction = 'recovered'")} AS recoveredKg
-     FROM jobs JOIN refrigerant_movements ON job_id = jobs.id
-     WHERE done_date BETWEEN ? AND ?
-     GROUP BY refrigerant_code ORDER BY addedKg DESC, refrigerant_code`,
-    [`${year}-01-01`, `${year}-12-31`],
+     FROM refrigerant_movements CROSS JOIN jobs ON jobs.id = job_id WHERE done_date IS NOT NULL
+     GROUP BY year, refrigerant_code ORDER BY year DESC, addedKg DESC, refrigerant_code`,
   );
 }

@@ -12,7 +12,6 @@ function roundAmount(amount: number | null): number | null {
 
 /** Masses are in the user's unit, which each header names. */
 export function buildRefrigerantTotalsCsv(
-  year: number,
   totals: RefrigerantTotal[],
   { t, formats }: DocumentLocale,
 ): string {
@@ -37,7 +36,7 @@ export function buildRefrigerantTotalsCsv(
     const originKg = REFRIGERANT_ORIGINS.map((origin) => total[`${origin}Kg`]);
     const masses = [total.addedKg, ...originKg, total.recoveredKg].map((kg) => mass.fromMetric(kg));
     return [
-      year,
+      total.year,
       total.refrigerantCode,
       ...[...masses, calculateAddedTonnes(total)].map(roundAmount),
     ];

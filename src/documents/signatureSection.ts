@@ -12,6 +12,7 @@ export interface Signing {
   isCustomerUnavailable: boolean;
   /** Names what was signed, because the signature can be alone on the last page. */
   reference: string;
+  statement?: string;
 }
 
 function renderParty(label: string, mark: HtmlContent, name: string, detail: string): Html {
@@ -48,5 +49,7 @@ export function renderSignature(signing: Signing, { t }: DocumentLocale): Html {
         reference,
       )
     : renderParty(label, null, absence, reference);
-  return html`<section class="unbreakable">${renderColumns([technician, customer])}</section>`;
+  return html`<section class="unbreakable">
+    ${signing.statement && html`<p class="statement"><strong>${signing.statement}</strong></p>`}${renderColumns([technician, customer])}
+  </section>`;
 }

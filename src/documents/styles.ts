@@ -13,7 +13,7 @@ export const DOCUMENT_STYLES = new Html([
 * { box-sizing: border-box; margin: 0; padding: 0; }
 html { -webkit-text-size-adjust: 100%; -webkit-print-color-adjust: exact; print-color-adjust: exact; }
 body {
-  font: 9.5pt/1.38 -apple-system, Roboto, 'Helvetica Neue', Arial, sans-serif;
+  font: 9.5pt/1.3 -apple-system, Roboto, 'Helvetica Neue', Arial, sans-serif;
   font-variant-numeric: tabular-nums;
   color: ${text}; background: ${paper}; overflow-wrap: break-word;
 }
@@ -30,11 +30,11 @@ strong { font-weight: 700; }
 }
 
 .letterhead { border-bottom: 2pt solid ${primary}; }
-.letterhead td { padding-bottom: 11pt; vertical-align: middle; }
+.letterhead td { padding-bottom: 9pt; vertical-align: middle; }
 .business-name { font-size: 13pt; font-weight: 700; line-height: 1.25; }
-.logo { display: block; max-width: 170pt; max-height: 54pt; }
+.logo { display: block; max-width: 170pt; max-height: 46pt; }
 
-.title-block { margin-top: 16pt; table-layout: auto; }
+.title-block { margin-top: 13pt; table-layout: auto; }
 .title-block td { vertical-align: bottom; }
 .title-block .reference { width: 1%; padding-left: 20pt; text-align: right; white-space: nowrap; }
 h1 { color: ${primary}; font-size: 22pt; line-height: 1.12; letter-spacing: -0.02em; }
@@ -47,45 +47,47 @@ h1 { color: ${primary}; font-size: 22pt; line-height: 1.12; letter-spacing: -0.0
 .job-page h1 { font-size: 16pt; }
 .job-page .subtitle { font-size: 9.5pt; }
 
-.summary { margin-top: 15pt; }
+.summary { margin-top: 13pt; }
 .gutter { width: 22pt; }
 .panel > .label { margin-bottom: 5pt; padding-bottom: 3pt; border-bottom: 0.75pt solid ${text}; }
-.fields { margin-top: 3pt; }
-.fields th { width: 42%; padding: 1.5pt 8pt 0 0; color: ${textSecondary}; font-size: 8.5pt; }
-.fields td { padding-top: 0.5pt; white-space: pre-line; }
+.fields { margin-top: 3pt; table-layout: auto; }
+.fields th, .fields td, .ruled td { vertical-align: baseline; }
+.fields th { width: 1%; padding-right: 12pt; color: ${textSecondary}; font-size: 8.5pt; white-space: nowrap; }
+.fields td { white-space: pre-line; overflow-wrap: anywhere; }
 
-.highlights { margin-top: 14pt; background: ${background}; }
-.highlights td { padding: 8pt 10pt; }
+.highlights { margin-top: 12pt; background: ${background}; }
+.highlights td { padding: 6pt 9pt; vertical-align: bottom; }
 .highlights td + td { border-left: 1.5pt solid ${paper}; }
 .highlights .prominent { color: ${primary}; line-height: 1.25; padding-top: 2pt; }
 
-section { margin-top: 16pt; }
+section { margin-top: 13pt; }
 h2 {
   padding-bottom: 3pt; color: ${primary}; font-size: 11.5pt;
   break-inside: avoid; page-break-inside: avoid; break-after: avoid;
 }
 section:not(.unbreakable) > h2::after { content: ''; display: block; height: 60pt; margin-bottom: -60pt; }
 .paragraph { padding-top: 5pt; border-top: 0.75pt solid ${text}; white-space: pre-line; }
-.note { margin-top: 6pt; }
+.note { margin-top: 6pt; break-before: avoid; }
 
 .ruled { border-top: 0.75pt solid ${text}; }
-.ruled th, .ruled td { padding: 3.5pt 5pt; border-bottom: 0.75pt solid ${border}; }
-.ruled th { padding: 4.5pt 5pt; vertical-align: bottom; color: ${textSecondary}; font-size: 8pt; font-weight: 700; }
+.ruled th, .ruled td { padding: 2.75pt 5pt; border-bottom: 0.75pt solid ${border}; }
+.ruled th { padding: 3.5pt 5pt; vertical-align: bottom; color: ${textSecondary}; font-size: 8pt; font-weight: 700; }
 .ruled tr > :first-child { padding-left: 0; }
 .ruled tr > :last-child { padding-right: 0; }
 .ruled .total td { border-top: 0.75pt solid ${text}; border-bottom: 0; font-weight: 700; }
 .ruled .total { break-before: avoid; }
-.mark { display: block; width: 11pt; height: 11pt; margin-top: 1pt; color: ${primary}; }
+.mark { width: 9.5pt; height: 9.5pt; vertical-align: -1.25pt; color: ${primary}; }
 
-.photo-row { padding-top: 5pt; }
+.photo-row + .photo-row, section + .photo-row { padding-top: 9pt; }
 .photo-row .gutter { width: 10pt; }
-.photo-frame { height: 172pt; background: ${background}; text-align: center; vertical-align: middle; }
-.photo { display: block; margin: 0 auto; max-width: 100%; max-height: 172pt; }
+.photo-frame { height: 192pt; background: ${background}; text-align: center; vertical-align: middle; }
+.photo { display: block; margin: 0 auto; max-width: 100%; max-height: 192pt; }
 .photo-caption { padding: 3pt 0 2pt; }
 .missing-image { color: ${textSecondary}; font-size: 8.5pt; font-style: italic; }
 
-.signature-box { height: 58pt; vertical-align: bottom; }
-.signature { display: block; max-width: 100%; max-height: 58pt; }
+.statement { margin: 8pt 0; }
+.signature-box { height: 52pt; padding-bottom: 2pt; vertical-align: bottom; }
+.signature { display: block; max-width: 100%; max-height: 50pt; }
 .signature-line { padding-top: 4pt; border-top: 0.75pt solid ${text}; }
 </style>`,
 ]);

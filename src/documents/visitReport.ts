@@ -95,9 +95,9 @@ function renderEntryTable(entries: ReportedEntry[], locale: DocumentLocale): Htm
   return renderTableSection(t('documents.visit.summary'), {
     columns: [
       { widthPercent: 4.5 },
-      { title: t('documents.system.title'), widthPercent: 27 },
+      { title: t('documents.system.title'), widthPercent: 25 },
       { title: t('documents.leakCheck.result') },
-      { title: t('documents.visit.report'), widthPercent: 15 },
+      { title: t('documents.visit.report'), widthPercent: 12 },
       { title: t('documents.nextDue'), widthPercent: 17, align: 'right' },
     ],
     rows: entries.map((entry, index) => [
@@ -180,6 +180,7 @@ export function buildVisitReport(visit: FinishedVisit, locale: DocumentLocale): 
             business,
             isCustomerUnavailable: visit.signaturePath === null,
             reference: joinDetails([numberedTitle, date]),
+            statement: t('documents.visit.signOff'),
           },
           locale,
         ),

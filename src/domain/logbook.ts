@@ -39,6 +39,7 @@ export interface DatedReadings {
 
 /** One refrigerant's movements in one year, over all closed jobs. */
 export interface RefrigerantTotal {
+  year: number;
   refrigerantCode: string;
   addedKg: number;
   virginKg: number;

@@ -15,7 +15,7 @@ const PAGE_SIZES: Record<PaperSize, { pageWidthPt: number; pageHeightPt: number 
   a4: { pageWidthPt: 595, pageHeightPt: 842 },
   letter: { pageWidthPt: 612, pageHeightPt: 792 },
 };
-const PAGE_MARGIN_PT = 40;
+const PAGE_MARGIN_PT = 36;
 /** The part of the progress bar that images fill. The print engine reports no progress. */
 const IMAGE_PROGRESS_FRACTION = 0.85;
 

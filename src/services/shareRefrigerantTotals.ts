@@ -8,10 +8,12 @@ import { createDocumentLocale, shareCsv } from './shareDocument';
 
 export async function shareRefrigerantTotals(context: ServiceContext, year: number): Promise<void> {
   const locale = createDocumentLocale(context, await getProfile(context.database));
-  const totals = await listRefrigerantTotals(context.database, year);
+  const totals = (await listRefrigerantTotals(context.database)).filter(
+    (total) => total.year === year,
+  );
   await shareCsv(
     context,
     buildFileName([`${locale.t('logbook.totals.title')} ${year}`], 'csv'),
-    buildRefrigerantTotalsCsv(year, totals, locale),
+    buildRefrigerantTotalsCsv(totals, locale),
   );
 }

@@ -7,7 +7,7 @@ import { EmptyState } from '@/components/EmptyState';
 import { Notice } from '@/components/Notice';
 import { QueryScreen } from '@/components/QueryScreen';
 import { Screen } from '@/components/Screen';
-import { listMovementYears, listRefrigerantTotals } from '@/database/logbook';
+import { listRefrigerantTotals } from '@/database/logbook';
 import { useAction } from '@/hooks/useAction';
 import { useDatabaseQuery } from '@/hooks/useDatabaseQuery';
 import { useServiceContext } from '@/hooks/useServiceContext';
@@ -21,16 +21,14 @@ export function RefrigerantTotalsScreen({ navigation }: ScreenProps<'Refrigerant
   const context = useServiceContext();
   const [chosenYear, setChosenYear] = useState<number | null>(null);
   const exportTotals = useAction((year: number) => shareRefrigerantTotals(context, year));
-  const query = useDatabaseQuery(['refrigerantTotals', chosenYear], async (session) => {
-    const years = await listMovementYears(session);
-    const year = chosenYear ?? years[0];
-    return { years, year, totals: year ? await listRefrigerantTotals(session, year) : [] };
-  });
+  const query = useDatabaseQuery(['refrigerantTotals'], listRefrigerantTotals);
+  const years = [...new Set(query.data?.map((total) => total.year))];
+  const year = chosenYear ?? years[0];
   const title = t('logbook.totals.title');
 
   return (
     <QueryScreen title={title} query={query}>
-      {({ years, year, totals }) =>
+      {(totals) =>
         year === undefined ? (
           <Screen title={title}>
             <EmptyState
@@ -63,9 +61,11 @@ export function RefrigerantTotalsScreen({ navigation }: ScreenProps<'Refrigerant
               value={year}
               onChange={setChosenYear}
             />
-            {totals.map((total) => (
-              <RefrigerantTotalCard key={total.refrigerantCode} total={total} />
-            ))}
+            {totals
+              .filter((total) => total.year === year)
+              .map((total) => (
+                <RefrigerantTotalCard key={total.refrigerantCode} total={total} />
+              ))}
             <Notice tone="neutral" message={t('logbook.totals.note')} />
           </Screen>
         )

@@ -3,6 +3,9 @@ import { type InfiniteData, type Query, QueryClient } from '@tanstack/react-quer
 import type { Database, Session } from '@/database/connection';
 import { findReadTables, isAnyTableChanged, type TableChange } from '@/database/tableNames';
 
+/** The first element of every database query's key. Other queries ignore commits. */
+export const DATABASE_KEY = 'database';
+
 /** A loaded value with the tables that its queries read. */
 export interface TrackedValue<Value> {
   value: Value;
@@ -43,7 +46,7 @@ export function createQueryClient(database: Database): QueryClient {
   database.subscribeToChanges((change) => {
     const outdatedQueries = queryClient
       .getQueryCache()
-      .findAll({ predicate: (query) => isQueryOutdated(query, change) });
+      .findAll({ queryKey: [DATABASE_KEY], predicate: (query) => isQueryOutdated(query, change) });
     const filters = { predicate: (query: Query) => outdatedQueries.includes(query) };
     // Invalidation alone would keep a first load that started before the commit.
     void queryClient.cancelQueries(filters).then(() => queryClient.invalidateQueries(filters));

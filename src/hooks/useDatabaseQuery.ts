@@ -2,7 +2,7 @@ import { keepPreviousData, type QueryKey, useQuery } from '@tanstack/react-query
 
 import type { Session } from '@/database/connection';
 
-import { loadTrackedValue } from './queryClient';
+import { DATABASE_KEY, loadTrackedValue } from './queryClient';
 import { useServiceContext } from './useServiceContext';
 
 export interface QueryState<Value> {
@@ -23,7 +23,7 @@ export function useDatabaseQuery<Value>(
 ): QueryState<Value> {
   const { database } = useServiceContext();
   const { data, error, refetch } = useQuery({
-    queryKey: key,
+    queryKey: [DATABASE_KEY, ...key],
     queryFn: () => loadTrackedValue(database, load),
     placeholderData: keepPreviousData,
   });

@@ -4,7 +4,7 @@ import { useMemo } from 'react';
 import type { Session } from '@/database/connection';
 import { type Page, PAGE_SIZE } from '@/database/records';
 
-import { loadTrackedValue } from './queryClient';
+import { DATABASE_KEY, loadTrackedValue } from './queryClient';
 import type { QueryState } from './useDatabaseQuery';
 import { useServiceContext } from './useServiceContext';
 
@@ -20,7 +20,7 @@ export function usePagedQuery<Row>(
 ): PagedQueryState<Row> {
   const { database } = useServiceContext();
   const { data, error, refetch, hasNextPage, fetchNextPage } = useInfiniteQuery({
-    queryKey: key,
+    queryKey: [DATABASE_KEY, ...key],
     queryFn: ({ pageParam: offset }) =>
       loadTrackedValue(database, (session) => loadPage(session, { offset, limit: PAGE_SIZE })),
     initialPageParam: 0,

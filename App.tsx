@@ -25,6 +25,7 @@ export function App({ device }: { device: DeviceAdapters }) {
   const isDark = (themeChoice === 'system' ? systemScheme : themeChoice) === 'dark';
   const isLoading = startup.status === 'loading' || (!areFontsLoaded && !fontError);
 
+  useEffect(() => device.shell.setTheme(themeChoice), [device, themeChoice]);
   useEffect(() => {
     if (!isLoading) device.shell.hideSplashScreen();
   }, [device, isLoading]);

@@ -56,6 +56,7 @@ export function createFakeDevice(sqlite3: Sqlite3Static, rootDirectory: string) 
       async openAppSettings() {},
       interceptBackButton: () => () => {},
       keepScreenAwake: () => () => {},
+      setTheme() {},
       hideSplashScreen() {},
     },
     sqlDriver: createWasmSqlDriver({ sqlite3, fileStore }),

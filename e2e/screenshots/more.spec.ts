@@ -40,6 +40,7 @@ test('the free tier and a purchase', async ({ page }) => {
   await captureScreen(page, 'paywall-offer');
   await pressButton(page, t('paywall.buy', { price: '€39.99' }));
   await captureScreen(page, 'paywall-purchased');
+  await pressButton(page, t('paywall.continue'));
 });
 
 for (const billing of ['pending', 'failed', 'offline']) {

@@ -1,6 +1,9 @@
 /** Paths under this directory are in the system cache, which the phone may purge. */
 export const CACHE_DIRECTORY = 'cache';
 
+/** Picked, scratch and shared files. The orphan sweep deletes its old children. */
+export const TEMPORARY_DIRECTORY = `${CACHE_DIRECTORY}/temporary`;
+
 export interface DirectoryEntry {
   name: string;
   isDirectory: boolean;

@@ -1,3 +1,5 @@
+import type { ThemeChoice } from '@/domain/profile';
+
 export interface DeviceLocale {
   /** BCP 47 tags in the user's order of preference. */
   languageTags: string[];
@@ -19,6 +21,8 @@ export interface Shell {
   interceptBackButton(listener: () => void): () => void;
   /** Keeps the screen on until the returned function is called. */
   keepScreenAwake(): () => void;
+  /** Applies the choice to the system's own views, such as date dialogs and the keyboard. */
+  setTheme(choice: ThemeChoice): void;
   hideSplashScreen(): void;
 }
 

@@ -40,7 +40,7 @@ export function createDateFormats(locale: string, uses24HourClock: boolean | nul
     formatWeekday: createFormatter({ weekday: 'short' }),
     formatTime: (instant) =>
       instant.toLocaleTimeString(locale, {
-        hour: 'numeric',
+        hour: uses24HourClock ? '2-digit' : 'numeric',
         minute: '2-digit',
         ...(uses24HourClock !== null && { hourCycle: uses24HourClock ? 'h23' : 'h12' }),
       }),

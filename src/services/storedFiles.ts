@@ -1,6 +1,6 @@
 import type { Session } from '@/database/connection';
 import { listReferencedPaths, takeReleasedPaths } from '@/database/storedFiles';
-import { CACHE_DIRECTORY, type FileStore } from '@/device/fileStore';
+import { type FileStore, TEMPORARY_DIRECTORY } from '@/device/fileStore';
 import { LocalizedError } from '@/i18n/errors';
 
 import type { ServiceContext } from './serviceContext';
@@ -8,7 +8,6 @@ import type { ServiceContext } from './serviceContext';
 /** Every file that a row refers to is directly in this directory, named `<uuid>.<extension>`. */
 export const FILES_DIRECTORY = 'files';
 
-const TEMPORARY_DIRECTORY = `${CACHE_DIRECTORY}/temporary`;
 /** Room for the database to commit, and for a photo whose size is not known in advance. */
 const FREE_SPACE_MARGIN_BYTES = 20 * 1024 * 1024;
 /** A younger file may belong to a save that has not committed, or to an open share sheet. */

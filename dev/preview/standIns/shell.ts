@@ -21,6 +21,7 @@ export function createBrowserShell(languageTag: string): Shell {
       return () => window.removeEventListener('keydown', handleKey);
     },
     keepScreenAwake: () => () => {},
+    setTheme() {},
     hideSplashScreen() {},
   };
 }

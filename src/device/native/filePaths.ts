@@ -1,10 +1,7 @@
 import { randomUUID } from 'expo-crypto';
 import { Directory, File, Paths } from 'expo-file-system';
 
-import { CACHE_DIRECTORY } from '../fileStore';
-
-// `deleteOrphanFiles` removes the old children of this directory.
-const TEMPORARY_DIRECTORY = `${CACHE_DIRECTORY}/temporary`;
+import { CACHE_DIRECTORY, TEMPORARY_DIRECTORY } from '../fileStore';
 
 /**
  * `CACHE_DIRECTORY` is a subdirectory of the system cache, so that listing or deleting it leaves

@@ -3,7 +3,7 @@ import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
 import { openSettings, openURL } from 'expo-linking';
 import { getCalendars, getLocales } from 'expo-localization';
 import { hide, preventAutoHideAsync } from 'expo-splash-screen';
-import { BackHandler } from 'react-native';
+import { Appearance, BackHandler } from 'react-native';
 
 import type { DeviceLocale, Shell } from '../shell';
 import { buildDialerUrl, buildDirectionsUrl } from './externalUrls';
@@ -56,6 +56,7 @@ export function createShell(): Shell {
       return () => subscription.remove();
     },
     keepScreenAwake,
+    setTheme: (choice) => Appearance.setColorScheme(choice === 'system' ? 'unspecified' : choice),
     hideSplashScreen: () => hide(),
   };
 }

@@ -2,6 +2,7 @@ import type { Session } from '@/database/connection';
 import { insertPart } from '@/database/parts';
 import { addStock, correctStock } from '@/database/stockMovements';
 import { linkPartToSystem } from '@/database/systemParts';
+import { addQuantities } from '@/domain/part';
 import type { ServiceContext } from '@/services/serviceContext';
 
 import type { DemoRecords } from './customers';
@@ -40,8 +41,7 @@ async function insertDemoParts(session: Session, { systemIds, cabinetIds }: Demo
   for (const [code, name, unitPrice, qty, minQty, barcode] of PARTS) {
     const details = { code, name, unitPrice, minQty, barcode, currency: 'EUR' };
     const partId = await insertPart(session, details);
-    await addStock(session, partId, minQty);
-    await addStock(session, partId, qty);
+    await addStock(session, partId, addQuantities(qty, '1'));
     await correctStock(session, partId, qty);
     for (const systemId of systemIdsByCode[code] ?? []) {
       await linkPartToSystem(session, partId, systemId);

@@ -9,8 +9,8 @@ async function openParts(page, options = {}) {
 async function scanCode(page, barcode) {
   const camera = getControl(page, 'textbox', 'Simulated barcode');
   await camera.fill(barcode);
-  await camera.press('Enter');
-  await camera.blur();
+  // A real key press would also activate the button that regains focus when a sheet closes.
+  await camera.dispatchEvent('keydown', { key: 'Enter' });
 }
 
 test('parts list and order list', async ({ page }) => {
@@ -67,6 +67,28 @@ test('scanner', async ({ page }) => {
   await captureScreen(page, 'scanner-leave');
   await pressText(page, t('scanner.leave.keep'));
   await captureScreen(page, 'scanner-resume');
+});
+
+test('parts of a system and of a job', async ({ page }) => {
+  await openParts(page);
+  await pressText(page, 'Sight glass 1/2″');
+  await pressText(page, 'Cold room');
+  await getControl(page, 'button', t('parts.links.linkPart')).evaluate((button) =>
+    button.scrollIntoView({ block: 'center' }),
+  );
+  await captureScreen(page, 'parts-of-system');
+  await pressButton(page, t('jobs.start.button'));
+  await pressText(page, t('jobs.kindHint.installation'));
+  await getControl(page, 'tab', t('jobs.steps.parts')).click();
+  await captureScreen(page, 'parts-of-job-empty');
+  await pressButton(page, t('parts.job.search'));
+  await captureScreen(page, 'parts-of-job-picker');
+  await page.getByRole('dialog').getByText('Fan motor 16 W').click();
+  await pressButton(page, t('parts.scan'));
+  await scanCode(page, '2000000000053');
+  await captureScreen(page, 'scanner-job');
+  await pressButton(page, t('common.done'));
+  await captureScreen(page, 'parts-of-job');
 });
 
 test('no parts and no camera permission', async ({ page }) => {

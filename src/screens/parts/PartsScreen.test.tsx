@@ -1,9 +1,11 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
-import { listUsedParts } from '@/database/jobParts';
+import { addJobPart, listUsedParts } from '@/database/jobParts';
+import { findJob, insertJob } from '@/database/jobs';
 import { getPart, listParts } from '@/database/parts';
 import { linkPartToSystem, listPartSystems } from '@/database/systemParts';
-import { startJob } from '@/services/startJob';
+import { toCalendarDate } from '@/domain/calendarDate';
+import { prepareJob } from '@/services/startJob';
 
 import { addPart, DRIER_BARCODE } from '../../../test/partBuilders';
 import {
@@ -34,8 +36,8 @@ async function openParts() {
   await openTab('Parts');
 }
 
-async function choosePartAction(label) {
-  await pressButton(/Filter drier/);
+async function choosePartAction(partName, label) {
+  await pressButton(new RegExp(partName));
   await pressButton('More actions');
   await pressButton(new RegExp(label));
 }
@@ -96,9 +98,7 @@ test('a duplicate code is refused at its field, and the typed text stays', async
 test('editing keeps the quantity and the currency of the price', async () => {
   const valveId = await addPart(context, { name: 'Valve', currency: 'CHF', qty: '7' });
   await openParts();
-  await pressButton(/Valve/);
-  await pressButton('More actions');
-  await pressButton(/Edit/);
+  await choosePartAction('Valve', 'Edit');
   await fillField('Minimum stock', '2');
   await pressButton('Save');
   expect(await getPart(context.database, valveId)).toMatchObject({
@@ -120,7 +120,7 @@ test('a corrected count appears as a movement', async () => {
 
 test('a part is deleted after a confirmation', async () => {
   await openParts();
-  await choosePartAction('Delete');
+  await choosePartAction('Filter drier', 'Delete');
   await pressButton('Delete');
   expect(await screen.findByRole('radio', { name: 'All 1' })).toBeOnTheScreen();
 });
@@ -135,4 +135,67 @@ test('a link made on the part can be removed on the system', async () => {
   await pressButton(/^(?!Unlink).*Cold room/);
   await pressButton('Unlink Filter drier');
   expect(await listPartSystems(context.database, partId)).toEqual([]);
+});
+
+describe('in a job', () => {
+  let jobId;
+  beforeEach(async () => {
+    const { database } = context;
+    const systemId = await addSystem(context);
+    await linkPartToSystem(database, partId, systemId);
+    jobId = await insertJob(database, {
+      ...(await prepareJob(database, { systemId, kind: 'repair' })),
+      status: 'inProgress',
+      scheduledFor: toCalendarDate(new Date()),
+      startedAt: new Date().toISOString(),
+      checklist: [],
+    });
+  });
+
+  async function openPartsStep() {
+    await openParts();
+    await pressButton(/Filter drier/);
+    await pressButton(/^(?!Unlink).*Cold room/);
+    await pressButton('Start job');
+    await pressButton(/^Resume/);
+    await openTab('Parts');
+  }
+
+  test('parts are added from the links, by search and by scan', async () => {
+    await openPartsStep();
+    await pressButton('Add Filter drier');
+    await pressButton('Find a part');
+    await fillField('Name, code or barcode', 'sight');
+    await pressButton(/Sight glass/);
+    await pressButton('Scan');
+    await scanDrier();
+    await pressButton('Done');
+    expect(await screen.findByText('More than in stock')).toBeOnTheScreen();
+    expect(await listUsedParts(context.database, jobId)).toMatchObject([
+      { name: 'Filter drier', qty: '2' },
+      { name: 'Sight glass', qty: '1' },
+    ]);
+  });
+
+  test('removing a line suggests the linked part again', async () => {
+    await addJobPart(context.database, jobId, partId, '1');
+    await openPartsStep();
+    await pressButton('Remove Filter drier');
+    expect(await screen.findByRole('button', { name: 'Add Filter drier' })).toBeOnTheScreen();
+    expect(await listUsedParts(context.database, jobId)).toEqual([]);
+  });
+
+  test('closing warns of negative stock, decrements it and lists the part', async () => {
+    await addJobPart(context.database, jobId, partId, '2');
+    await openPartsStep();
+    await openTab('Sign');
+    await pressButton('Confirm close');
+    expect(await screen.findByText(/Filter drier: −1/)).toBeOnTheScreen();
+    await pressButton('Continue anyway');
+    await pressButton('Close job');
+    expect((await getPart(context.database, partId)).qty).toBe('-1');
+    expect((await findJob(context.database, jobId)).snapshot.parts).toEqual([
+      { code: 'FD-083', name: 'Filter drier', qty: '2' },
+    ]);
+  });
 });

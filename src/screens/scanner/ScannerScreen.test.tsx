@@ -72,6 +72,14 @@ describe('stock-in', () => {
     expect(await getStockQty()).toBe(expectedQty);
   });
 
+  test('a label with both the barcode and the code of a part counts once', async () => {
+    await openScanner('Stock-in');
+    await sendFrames(DRIER_BARCODE);
+    await sendFrames('FD-083', 1, 33);
+    await pressButton('Done');
+    expect(await getStockQty()).toBe('3');
+  });
+
   test('a line can be typed and stepped', async () => {
     await openScanner('Stock-in');
     await sendFrames(DRIER_BARCODE);
@@ -140,6 +148,13 @@ describe('lookup', () => {
     await pressButton(/Filter drier/);
     await pressButton('Replace');
     expect((await getPart(context.database, partId)).barcode).toBe(UNKNOWN_BARCODE);
+  });
+
+  test('a part without a barcode is found by a label that encodes its code', async () => {
+    await addPart(context, { name: 'Fan motor', code: 'FM-16' });
+    await openScanner();
+    await sendFrames('FM-16');
+    expect(await screen.findByRole('heading', { name: 'Fan motor' })).toBeOnTheScreen();
   });
 
   test('the torch switch reaches the camera', async () => {

@@ -31,7 +31,7 @@ export function usePartScanner({ isCounting, onPart }: PartScannerOptions) {
     await onPart(part);
     device.feedback.playBeep();
     device.feedback.playHaptic('success');
-    setLastPartName(part.name);
+    setLastPartName(isCounting ? part.name : null);
   }
 
   async function resolveCode(code: string, findPart: (code: string) => Promise<Part | null>) {
@@ -42,10 +42,17 @@ export function usePartScanner({ isCounting, onPart }: PartScannerOptions) {
     setUnknownCode(code);
   }
 
-  // A frame never matches a part's code: a label that encodes both would count twice.
-  const findScannedPart = (code: string) => findPartByBarcode(database, code);
-  const findTypedPart = async (code: string) =>
-    (await findScannedPart(code)) ?? findPartByCode(database, code);
+  async function findTypedPart(code: string) {
+    return (await findPartByBarcode(database, code)) ?? findPartByCode(database, code);
+  }
+
+  async function findScannedPart(code: string) {
+    const barcodeOwner = await findPartByBarcode(database, code);
+    if (barcodeOwner) return barcodeOwner;
+    const codeOwner = await findPartByCode(database, code);
+    // A label that encodes both the barcode and the code of a part would otherwise count twice.
+    return codeOwner?.barcode === null ? codeOwner : null;
+  }
 
   async function acceptCreatedPart() {
     const part = unknownCode && (await findTypedPart(unknownCode));

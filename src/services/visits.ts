@@ -8,14 +8,12 @@ import {
   findVisit,
   insertVisit,
   insertVisitEntry,
-  linkJobToOpenVisit,
   markEntrySkipped,
   markVisitFinished,
 } from '@/database/visits';
 import { toCalendarDate } from '@/domain/calendarDate';
 import { canFinishVisit, listRemainingEntries, type Visit } from '@/domain/visit';
 
-import { findDuePlanId } from './advancePlan';
 import { createSignatureFile, type Signature } from './jobFiles';
 import { captureParties } from './jobSnapshot';
 import type { ServiceContext } from './serviceContext';
@@ -48,13 +46,6 @@ export function startVisit(
   });
 }
 
-/** A system is on a visit for its plan, or else for a leak recheck. */
-async function selectDueKind(session: Session, systemId: string) {
-  if (await findDuePlanId(session, systemId, toCalendarDate(new Date()))) return 'service';
-  const openJobs = await listOpenSystemJobs(session, systemId);
-  return openJobs.some((job) => job.kind === 'leakRecheck') ? 'leakRecheck' : 'service';
-}
-
 /** Gives the id of the entry's job, which it starts if the entry is pending or skipped. */
 export function openVisitEntry(
   { database }: ServiceContext,
@@ -64,12 +55,7 @@ export function openVisitEntry(
   return database.runTransaction(async (session) => {
     const entry = (await getOpenVisit(session, visitId)).entries.find(({ id }) => id === entryId);
     if (!entry?.systemId) throw new Error(`visit id=${visitId} has no entry with id=${entryId}`);
-    if (entry.jobId) return entry.jobId;
-    const { systemId } = entry;
-    const kind = await selectDueKind(session, systemId);
-    const jobId = await resumeOrInsertJob(session, { systemId, kind });
-    await linkJobToOpenVisit(session, systemId, jobId);
-    return jobId;
+    return entry.jobId ?? resumeOrInsertJob(session, { systemId: entry.systemId, kind: 'service' });
   });
 }
 

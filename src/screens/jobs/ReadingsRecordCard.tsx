@@ -11,21 +11,27 @@ import { useFormats } from '@/stores/profileStore';
 
 import { createReadingMeasures, type ReadingName } from './readingMeasures';
 
+/** Anything above this is shown as 0.0. */
+const LARGEST_SHOWN_NEGATIVE = -0.05;
+
 export function ReadingsRecordCard({ readings }: { readings: JobReadings }) {
   const { t } = useTranslation();
-  const measures = createReadingMeasures(useFormats(), readings);
+  const formats = useFormats();
+  const measures = createReadingMeasures(formats, readings);
   if (!hasAnyReading(readings)) return null;
 
   function renderReading(name: ReadingName) {
     const value = readings[name];
     if (value === null) return null;
-    const isImplausible = (name === 'superheatK' || name === 'subcoolingK') && value < 0;
+    const isImplausible =
+      (name === 'superheatK' || name === 'subcoolingK') &&
+      formats.temperatureDifference.fromMetric(value) <= LARGEST_SHOWN_NEGATIVE;
     return (
       <Stack key={name}>
         <LabeledValue label={t(`jobs.readings.${name}`)} value={measures[name].format(value)} />
         {isImplausible && (
           <AppText variant="label" color="danger">
-            {t('jobs.closed.checkReadings')}
+            {t('tools.result.checkReadings')}
           </AppText>
         )}
       </Stack>

@@ -1,8 +1,11 @@
-import { insertJob } from '@/database/jobs';
+import { insertJob, saveJobDraft } from '@/database/jobs';
 import { allocateDocumentNumber } from '@/database/numberSequences';
 import { insertRecord } from '@/database/records';
 import { createEmptyReadings } from '@/domain/jobReadings';
 import { captureJobSnapshot, getSystem } from '@/services/jobSnapshot';
+import { startJob } from '@/services/startJob';
+
+export const CHECKED_ITEM = { text: 'Clean the condenser', status: 'checked', faultNote: '' };
 
 /**
  * Inserts a closed job without moving plans or stock, and gives its id. `overrides` takes any
@@ -26,7 +29,7 @@ export function addClosedJob({ database }, systemId, overrides = {}) {
       doneAt,
       doneDate,
       reportNumber: await allocateDocumentNumber(session, 'report', Number(doneDate.slice(0, 4))),
-      checklist: [{ text: 'Clean the condenser', status: 'checked', faultNote: '' }],
+      checklist: [CHECKED_ITEM],
       logoPath,
       ...fields,
       readings: { ...createEmptyReadings(1.013), ...fields.readings },
@@ -52,4 +55,15 @@ export function addClosedJob({ database }, systemId, overrides = {}) {
     }
     return jobId;
   });
+}
+
+export function createLeakCheck(result) {
+  return { result, method: null, location: '', repair: '' };
+}
+
+/** Starts a job whose checklist is answered, and gives its id. `draft` takes `JobDraft` fields. */
+export async function addAnsweredJob(context, systemId, { kind = 'service', ...draft } = {}) {
+  const jobId = await startJob(context, { systemId, kind });
+  await saveJobDraft(context.database, jobId, { checklist: [CHECKED_ITEM], ...draft });
+  return jobId;
 }

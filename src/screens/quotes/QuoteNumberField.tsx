@@ -1,4 +1,4 @@
-import { useEffect, useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import type { ZodType } from 'zod';
 
 import { NumberField, type NumberFieldProps } from '@/components/fields/NumberField';
@@ -10,7 +10,7 @@ interface QuoteNumberFieldProps<Value> extends Omit<
 > {
   value: Value;
   schema: ZodType<Value, string>;
-  /** Called on each keystroke that leaves the text valid. */
+  /** Called on each keystroke. Invalid text gives the value from before the edit. */
   onChange(value: Value): void;
   registerInvalidField(label: string): () => void;
 }
@@ -26,6 +26,7 @@ export function QuoteNumberField<Value extends string | number | null>({
   const { formatInput } = useFormats();
   const [typedText, setTypedText] = useState<string | null>(null);
   const [error, setError] = useState<string>();
+  const valueBeforeEditRef = useRef(value);
   const { label } = fieldProps;
 
   useEffect(() => {
@@ -34,9 +35,11 @@ export function QuoteNumberField<Value extends string | number | null>({
 
   function changeText(text: string) {
     const result = schema.safeParse(text);
+    if (typedText === null) valueBeforeEditRef.current = value;
     setTypedText(text);
     setError(result.error?.issues[0]?.message);
-    if (result.success) onChange(result.data);
+    // Otherwise the valid prefix of invalid text, such as 1 for `1.000,50`, would stay saved.
+    onChange(result.success ? result.data : valueBeforeEditRef.current);
   }
 
   return (

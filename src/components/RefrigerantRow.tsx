@@ -35,9 +35,7 @@ export function RefrigerantRow({
   return (
     <Row gap="xs" style={isSelected && styles.selected}>
       <Touchable
-        aria-label={code}
         accessibilityState={{ selected: isSelected }}
-        accessibilityHint={`${t('tools.safetyClass', { safetyClass })} · ${details}`}
         onPress={onPress}
         style={styles.button}
       >

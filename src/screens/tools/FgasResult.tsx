@@ -1,7 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
 import { AppText } from '@/components/AppText';
-import { Badge } from '@/components/Badge';
 import { Columns } from '@/components/Columns';
 import { LabeledValue } from '@/components/LabeledValue';
 import { LeakCheckBandBar } from '@/components/LeakCheckBandBar';
@@ -38,7 +37,9 @@ export function FgasResult({ input }: { input: LeakCheckInput }) {
       <Stack gap="xs" accessible aria-live="polite" style={styles.block}>
         <Row wrap gap="xs" justify="space-between">
           <AppText variant="bodyStrong">{t('tools.fgas.interval')}</AppText>
-          <Badge label={getRegulationName(assessment, t)} tone="primary" />
+          <AppText variant="label" color="info">
+            {getRegulationName(assessment, t)}
+          </AppText>
         </Row>
         {intervalMonths === null ? (
           <AppText variant="figure">{describeLeakCheckStatus(assessment, t)}</AppText>

@@ -55,12 +55,7 @@ export function RefrigerantCard({
     <>
       <Card style={styles.card}>
         <Touchable
-          aria-label={`${t('tools.refrigerant')}: ${title}`}
-          accessibilityHint={
-            refrigerant
-              ? `${t('tools.safetyClass', { safetyClass: refrigerant.safetyClass })}, ${describeGwp(refrigerant.gwp, t, formats)}`
-              : undefined
-          }
+          accessibilityHint={t('tools.picker.open')}
           onPress={() => {
             Keyboard.dismiss();
             setIsPickerOpen(true);
@@ -104,9 +99,7 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     gap: 0,
-    paddingVertical: 10,
-    paddingLeft: 14,
-    paddingRight: 2,
+    padding: 0,
   },
   button: {
     flex: 1,
@@ -115,7 +108,9 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     alignContent: 'center',
     gap: spacing.xs,
-    minHeight: sizes.touchTarget,
+    minHeight: sizes.primaryAction,
+    paddingVertical: spacing.md,
+    paddingLeft: spacing.lg,
   },
   name: { flexGrow: 1, flexShrink: 1 },
   title: { flexShrink: 1, fontVariant: [] },

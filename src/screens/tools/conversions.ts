@@ -12,14 +12,6 @@ export interface ConversionUnit {
   toMetric(value: number): number;
 }
 
-/** The field that was typed in last, from which the others are calculated. */
-export interface ConversionEntry {
-  symbol: string;
-  text: string;
-}
-
-export type ConversionEntries = Record<QuantityName, ConversionEntry>;
-
 const OUNCES_PER_POUND = 16;
 
 function defineLinearUnit(
@@ -60,11 +52,4 @@ export const CONVERSION_UNITS: Record<QuantityName, ConversionUnit[]> = {
     defineLinearUnit('g', 1000, 1),
     defineLinearUnit('oz', units.convertFromKilograms(1, 'lb') * OUNCES_PER_POUND, 2),
   ],
-};
-
-export const INITIAL_CONVERSION_ENTRIES: ConversionEntries = {
-  pressure: { symbol: 'bar', text: '1' },
-  temperature: { symbol: '°C', text: '0' },
-  temperatureDifference: { symbol: 'K', text: '1' },
-  mass: { symbol: 'kg', text: '1' },
 };

@@ -3,7 +3,7 @@ import { createStore, type StoreApi, useStore } from 'zustand';
 
 import type { Preference } from '@/database/preferences';
 
-import { type ConversionEntries, INITIAL_CONVERSION_ENTRIES } from './conversions';
+import type { QuantityName } from './conversions';
 
 export type SliderScale = 'pressure' | 'temperature';
 
@@ -37,7 +37,8 @@ export interface ToolsState extends SliderState {
   superheat: LineInputs;
   subcooling: LineInputs;
   fgas: FgasInputs;
-  conversions: ConversionEntries;
+  /** In bar, °C, K and kg. */
+  conversions: Record<QuantityName, number | null>;
   comparedCodes: string[];
 }
 
@@ -68,7 +69,7 @@ export function createToolsStore(sliderState: SliderState): StoreApi<ToolsState>
       isHermeticallySealed: false,
       isResidential: false,
     },
-    conversions: INITIAL_CONVERSION_ENTRIES,
+    conversions: { pressure: 1, temperature: 0, temperatureDifference: 1, mass: 1 },
     comparedCodes: [],
   }));
 }

@@ -30,8 +30,8 @@ export function ReadoutCards({ onPress }: { onPress(name: ReadoutName): void }) 
     ({ name, label, value, unit, caption, valueText }) => (
       <Touchable
         key={name}
-        aria-label={`${label}: ${valueText}`}
-        accessibilityHint={t('tools.slider.tapToType')}
+        aria-label={`${label}: ${value === null ? caption : `${valueText}, ${caption}`}`}
+        accessibilityHint={name === 'pressure' ? undefined : t('tools.slider.tapToType')}
         onPress={() => onPress(name)}
         style={styles.button}
       >
@@ -59,6 +59,7 @@ const styles = StyleSheet.create({
     flexGrow: 1,
     justifyContent: 'center',
     gap: 0,
+    padding: 0,
     paddingVertical: 10,
     paddingLeft: 14,
     paddingRight: 6,

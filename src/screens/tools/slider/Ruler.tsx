@@ -64,7 +64,14 @@ export function Ruler({ model, scrollRef }: RulerProps) {
 }
 
 const styles = StyleSheet.create({
-  card: { width: '41%', minWidth: 132, gap: spacing.xs, padding: 0, paddingVertical: 10 },
+  card: {
+    width: '41%',
+    minWidth: 132,
+    gap: spacing.xs,
+    padding: 0,
+    paddingTop: spacing.md,
+    paddingBottom: spacing.lg,
+  },
   units: { paddingHorizontal: spacing.md },
   temperatureUnit: { flexShrink: 1 },
   // At offset 0 the bottom of the table is under the marker.

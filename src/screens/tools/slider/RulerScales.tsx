@@ -45,6 +45,16 @@ export const RulerScales = memo(function RulerScales({ model }: { model: SliderM
     (_, index) => index * TILE_HEIGHT,
   );
 
+  // In bar and MPa, whole values stand between others such as 2.5, and read better as 3.0.
+  const hasDecimalPressures = model.pressure.measure.fractionDigits > 1;
+
+  function formatLabel(value: number, keepsDecimal: boolean): string {
+    const roundedValue = Number(value.toFixed(3));
+    return formats.formatInput(
+      keepsDecimal && Number.isInteger(roundedValue) ? roundedValue.toFixed(1) : roundedValue,
+    );
+  }
+
   function renderLabels(ticks: Tick[], side: 'left' | 'right') {
     return ticks
       .filter(({ isMajor }) => isMajor)
@@ -55,7 +65,7 @@ export const RulerScales = memo(function RulerScales({ model }: { model: SliderM
           maxFontSizeMultiplier={1.1}
           style={[styles.label, styles[side], { bottom: offset - LABEL_BOX_HEIGHT / 2 }]}
         >
-          {formats.formatInput(Number(value.toFixed(3)))}
+          {formatLabel(value, side === 'left' && hasDecimalPressures)}
         </AppText>
       ));
   }

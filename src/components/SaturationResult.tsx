@@ -125,7 +125,8 @@ export function SaturationResult(props: SaturationResultProps) {
 
 const styles = StyleSheet.create({
   block: { paddingHorizontal: 14, paddingVertical: spacing.md, borderRadius: radius.control },
-  large: { paddingVertical: spacing.xl },
+  // Tall enough for a warning, so that the fields below stay still while the user types.
+  large: { minHeight: 112, alignContent: 'center' },
   text: { flexGrow: 1, flexShrink: 1, flexBasis: 150, gap: 2 },
   problem: { flexShrink: 1 },
 });

@@ -10,6 +10,7 @@ import { useFormats } from '@/stores/profileStore';
 import { spacing } from '@/theme';
 
 import { AltitudeNote } from '../AltitudeNote';
+import { ScrollingRow } from '../ScrollingRow';
 import { useToolsState } from '../toolsStore';
 import { isBlendCode, listSeries, listTemperatures } from './chartSeries';
 import { ComparedRefrigerants } from './ComparedRefrigerants';
@@ -35,24 +36,29 @@ export function ChartsTool() {
   };
 
   const controls = (
-    <Stack>
+    <Stack gap="xs">
       <ComparedRefrigerants codes={codes} />
-      <Row wrap justify="space-between" style={styles.options}>
-        <ChipGroup
-          label={t('tools.names.charts')}
-          options={VIEW_NAMES.map((value) => ({ value, label: t(`tools.charts.views.${value}`) }))}
-          value={viewName}
-          onChange={setViewName}
-        />
-        {codes.length > 1 && codes.some(isBlendCode) && (
+      <ScrollingRow>
+        <Row gap="xl" justify="space-between" style={styles.options}>
           <ChipGroup
-            label={t('tools.slider.labels.saturation')}
-            options={PHASES.map((value) => ({ value, label: t(`tools.charts.phases.${value}`) }))}
-            value={phase}
-            onChange={setPhase}
+            label={t('tools.names.charts')}
+            options={VIEW_NAMES.map((value) => ({
+              value,
+              label: t(`tools.charts.views.${value}`),
+            }))}
+            value={viewName}
+            onChange={setViewName}
           />
-        )}
-      </Row>
+          {codes.length > 1 && codes.some(isBlendCode) && (
+            <ChipGroup
+              label={t('tools.slider.labels.saturation')}
+              options={PHASES.map((value) => ({ value, label: t(`tools.charts.phases.${value}`) }))}
+              value={phase}
+              onChange={setPhase}
+            />
+          )}
+        </Row>
+      </ScrollingRow>
     </Stack>
   );
 
@@ -80,9 +86,9 @@ export function ChartsTool() {
 const styles = StyleSheet.create({
   content: {
     gap: spacing.md,
-    paddingTop: spacing.md,
+    paddingTop: spacing.lg,
     paddingHorizontal: spacing.lg,
     paddingBottom: spacing.xxl,
   },
-  options: { rowGap: 0 },
+  options: { flexGrow: 1 },
 });

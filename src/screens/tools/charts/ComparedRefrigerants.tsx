@@ -2,14 +2,15 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { AppText } from '@/components/AppText';
+import { Button } from '@/components/Button';
 import { Icon } from '@/components/Icon';
 import { IconButton } from '@/components/IconButton';
 import { RefrigerantPicker } from '@/components/RefrigerantPicker';
 import { Row } from '@/components/Row';
-import { Button } from '@/components/Button';
 import { Touchable } from '@/components/Touchable';
 import { createStyles, radius, sizes, spacing } from '@/theme';
 
+import { ScrollingRow } from '../ScrollingRow';
 import { useToolsStore } from '../toolsStore';
 import { MAXIMUM_REFRIGERANT_COUNT } from './chartSeries';
 
@@ -27,7 +28,7 @@ export function ComparedRefrigerants({ codes }: { codes: string[] }) {
 
   return (
     <>
-      <Row wrap gap="sm" style={styles.list}>
+      <ScrollingRow>
         {codes.map((code, index) => (
           <Row key={code} style={styles.item}>
             <Touchable
@@ -57,7 +58,7 @@ export function ComparedRefrigerants({ codes }: { codes: string[] }) {
             onPress={() => setEditedIndex(codes.length)}
           />
         )}
-      </Row>
+      </ScrollingRow>
       {editedIndex !== null && (
         <RefrigerantPicker
           selectedCode={codes[editedIndex] ?? null}
@@ -72,7 +73,6 @@ export function ComparedRefrigerants({ codes }: { codes: string[] }) {
 }
 
 const useStyles = createStyles(({ colors }) => ({
-  list: { paddingVertical: spacing.xs },
   item: {
     gap: 0,
     borderRadius: radius.control,

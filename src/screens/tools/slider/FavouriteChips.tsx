@@ -1,9 +1,9 @@
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { Chip } from '@/components/Chip';
 import { useFavouriteRefrigerants } from '@/hooks/useFavouriteRefrigerants';
-import { sizes, spacing } from '@/theme';
 
+import { ScrollingRow } from '../ScrollingRow';
 import { useToolsState, useToolsStore } from '../toolsStore';
 
 /** The favourites other than the current refrigerant, one tap away. */
@@ -15,12 +15,7 @@ export function FavouriteChips() {
   );
   if (codes?.length === 0) return null;
   return (
-    <ScrollView
-      horizontal
-      showsHorizontalScrollIndicator={false}
-      style={styles.scrollView}
-      contentContainerStyle={styles.content}
-    >
+    <ScrollingRow>
       {codes?.map((code) => (
         <View key={code} style={styles.chip}>
           <Chip
@@ -29,17 +24,10 @@ export function FavouriteChips() {
           />
         </View>
       ))}
-    </ScrollView>
+    </ScrollingRow>
   );
 }
 
 const styles = StyleSheet.create({
-  scrollView: {
-    flexGrow: 0,
-    minHeight: sizes.touchTarget,
-    marginHorizontal: -spacing.lg,
-    marginVertical: -spacing.xs,
-  },
-  content: { flexGrow: 1, gap: 6, paddingHorizontal: spacing.lg },
   chip: { flexGrow: 1, maxWidth: 150 },
 });

@@ -55,5 +55,5 @@ export function SliderTool() {
 
 const styles = StyleSheet.create({
   content: { flexGrow: 1, gap: spacing.md, padding: spacing.lg, paddingBottom: spacing.xxl },
-  slider: { flexGrow: 1, minHeight: 340 },
+  slider: { flexGrow: 1, minHeight: 340, marginBottom: -spacing.xs },
 });

@@ -48,7 +48,7 @@ export function LinksCard<Item extends { id: string }>(props: LinksCardProps<Ite
           <Row key={item.id} gap="xs">
             <Stack grow>{renderRow(item)}</Stack>
             <IconButton
-              icon="close"
+              icon="unlink-outline"
               label={t('parts.links.unlink', { name: getName(item) })}
               variant="plain"
               color="textSecondary"

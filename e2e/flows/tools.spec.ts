@@ -53,6 +53,15 @@ test('the readouts follow a drag of either scale', async ({ page }) => {
   await expect(getControl(page, 'button', 'Raise pressure')).toBeVisible();
 });
 
+test('a release after a pause leaves the slider where it is', async ({ page }) => {
+  await dragScale(page, 'temperature', 170);
+  await page.waitForTimeout(400);
+  const heldTemperature = await readValue(page, 'Dew point');
+  await page.mouse.up();
+  await page.waitForTimeout(1000);
+  expect(await readValue(page, 'Dew point')).toBe(heldTemperature);
+});
+
 test('the slider stops at the critical point and says why', async ({ page }) => {
   await pressText(page, 'R-448A');
   await getControl(page, 'searchbox', 'Number or name').fill('co2');

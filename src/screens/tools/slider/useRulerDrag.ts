@@ -23,12 +23,15 @@ const SETTLE_DURATION_MS = 160;
 const DECELERATION = 0.996;
 /** Under the platforms' scroll thresholds, and small enough for a one-detent drag. */
 const ACTIVATION_DISTANCE_DP = 2;
+/** A release can report the velocity of the last movement, however long ago that was. */
+const FLING_TIMEOUT_MS = 100;
 
 export function useRulerDrag(model: SliderModel, scrollRef: RefObject<ScrollView | null>) {
   const store = useToolsStore();
   const { feedback } = useServiceContext().device;
   const offset = useSharedValue(model.getPressureOffset(store.getState().gaugePressureBar));
   const isMoving = useSharedValue(false);
+  const lastMoveTimeMs = useSharedValue(0);
   const { startDrag, followDrag, endDrag } = useMemo(
     () => createDragHandlers(model, store, feedback),
     [model, store, feedback],
@@ -84,11 +87,13 @@ export function useRulerDrag(model: SliderModel, scrollRef: RefObject<ScrollView
         .onChange(({ changeY }) => {
           // The previous drag can settle, and clear this, after the next one has started.
           isMoving.set(true);
+          lastMoveTimeMs.set(Date.now());
           offset.set(Math.min(Math.max(offset.get() + changeY, 0), length));
         })
         .onFinalize(({ velocityY }, isReleased) => {
           if (!isMoving.get()) return;
-          if (!isReleased) return stopMoving();
+          const hasPaused = Date.now() - lastMoveTimeMs.get() > FLING_TIMEOUT_MS;
+          if (!isReleased || hasPaused) return stopMoving();
           offset.set(
             withDecay(
               { velocity: velocityY, deceleration: DECELERATION, clamp: [0, length] },
@@ -100,7 +105,7 @@ export function useRulerDrag(model: SliderModel, scrollRef: RefObject<ScrollView
         });
 
     return { pressure: createPan('pressure'), temperature: createPan('temperature') };
-  }, [length, offset, isMoving, scrollRef, startDrag, endDrag]);
+  }, [length, offset, isMoving, lastMoveTimeMs, scrollRef, startDrag, endDrag]);
 
   return { offset, gestures };
 }

@@ -7,7 +7,17 @@ import { arrangePhotoRows } from './photoSection';
 import type { DocumentLocale, PrintableDocument } from './printableDocument';
 import { renderSignature } from './signatureSection';
 
-export function buildJobReport(job: ClosedJob, locale: DocumentLocale): PrintableDocument {
+interface ReportedJob extends ClosedJob {
+  /** The customer signs a visit once, on its own report. */
+  isInVisit: boolean;
+}
+
+function describeMissingSignature(job: ReportedJob, { t }: DocumentLocale): string {
+  if (job.isCustomerUnavailable) return t('documents.signature.unavailable');
+  return job.isInVisit ? t('documents.signature.inVisit') : t('documents.signature.notSigned');
+}
+
+export function buildJobReport(job: ReportedJob, locale: DocumentLocale): PrintableDocument {
   const { t, formats } = locale;
   const { business, customer, system } = job.snapshot;
   const title = t('documents.report.title');
@@ -28,7 +38,12 @@ export function buildJobReport(job: ClosedJob, locale: DocumentLocale): Printabl
         renderHighlights(listJobHighlights(job, locale)),
         renderJobSections(job, arrangePhotoRows(job.photos), locale),
         renderSignature(
-          { ...job, business, reference: joinDetails([numberedTitle, date]) },
+          {
+            ...job,
+            business,
+            unsignedText: describeMissingSignature(job, locale),
+            reference: joinDetails([numberedTitle, date]),
+          },
           locale,
         ),
       ],

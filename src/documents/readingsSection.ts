@@ -1,6 +1,6 @@
 import type { JobReadings } from '@/domain/job';
 import { SEA_LEVEL_PRESSURE_BAR } from '@/domain/units';
-import { formatReading, type ReadingName } from '@/i18n/readingFormats';
+import { createReadingMeasures, type ReadingName } from '@/i18n/readingFormats';
 
 import { renderColumns, renderDetail, renderNote, renderSection } from './blocks';
 import { html, type HtmlContent } from './html';
@@ -14,13 +14,15 @@ const READING_GROUPS: ReadingName[][] = [
   ['ambientC', 'supplyC', 'returnC', 'currentA'],
 ];
 
-function buildRow(name: ReadingName, readings: JobReadings, { t, formats }: DocumentLocale) {
-  const gaugeBar = name === 'lpBar' || name === 'hpBar' ? readings[name] : null;
-  const vacuum = gaugeBar === null ? null : formats.formatVacuum(gaugeBar);
-  return [
-    t(`jobs.readings.${name}`),
-    html`<strong>${formatReading(name, readings, formats)}</strong>${renderDetail(vacuum)}`,
-  ];
+function buildRows(names: ReadingName[], readings: JobReadings, { t, formats }: DocumentLocale) {
+  const measures = createReadingMeasures(formats, readings);
+  return names.flatMap((name) => {
+    const value = readings[name];
+    if (value === null) return [];
+    const vacuum = name === 'lpBar' || name === 'hpBar' ? formats.formatVacuum(value) : null;
+    const valueCell = html`<strong>${measures[name].format(value)}</strong>${renderDetail(vacuum)}`;
+    return [[t(`jobs.readings.${name}`), valueCell]];
+  });
 }
 
 /** Without it, the pressures of a job at altitude would not match its superheat and subcooling. */
@@ -32,14 +34,9 @@ function renderAltitudeNote(readings: JobReadings, { t, formats }: DocumentLocal
 }
 
 export function renderReadings(readings: JobReadings, locale: DocumentLocale): HtmlContent {
-  const tables = READING_GROUPS.map((names) => names.filter((name) => readings[name] !== null))
-    .filter((names) => names.length > 0)
-    .map((names) =>
-      renderTable({
-        columns: [{}, { widthPercent: 41, align: 'right' }],
-        rows: names.map((name) => buildRow(name, readings, locale)),
-      }),
-    );
+  const tables = READING_GROUPS.map((names) => buildRows(names, readings, locale))
+    .filter((rows) => rows.length > 0)
+    .map((rows) => renderTable({ columns: [{}, { widthPercent: 41, align: 'right' }], rows }));
   if (tables.length === 0) return null;
   return renderSection(locale.t('documents.report.readings'), [
     renderColumns(tables),

@@ -9,7 +9,8 @@ export interface Signing {
   business: BusinessDetails;
   signaturePath: string | null;
   signerName: string;
-  isCustomerUnavailable: boolean;
+  /** Printed in place of the signer's name if there is no signature. */
+  unsignedText: string;
   /** Names what was signed, because the signature can be alone on the last page. */
   reference: string;
   statement?: string;
@@ -27,11 +28,8 @@ function renderParty(label: string, mark: HtmlContent, name: string, detail: str
 }
 
 export function renderSignature(signing: Signing, { t }: DocumentLocale): Html {
-  const { business, signaturePath, signerName, isCustomerUnavailable, reference } = signing;
+  const { business, signaturePath, signerName, unsignedText, reference } = signing;
   const label = t('documents.signature.title');
-  const absence = isCustomerUnavailable
-    ? t('documents.signature.unavailable')
-    : t('documents.signature.notSigned');
   const technician = renderParty(
     t('documents.technician'),
     null,
@@ -48,7 +46,7 @@ export function renderSignature(signing: Signing, { t }: DocumentLocale): Html {
         signerName,
         reference,
       )
-    : renderParty(label, null, absence, reference);
+    : renderParty(label, null, unsignedText, reference);
   return html`<section class="unbreakable">
     ${signing.statement && html`<p class="statement"><strong>${signing.statement}</strong></p>`}${renderColumns([technician, customer])}
   </section>`;

@@ -48,6 +48,7 @@ h1 { color: ${primary}; font-size: 22pt; line-height: 1.12; letter-spacing: -0.0
 .job-page .subtitle { font-size: 9.5pt; }
 
 .summary { margin-top: 13pt; }
+.summary tr { break-inside: auto; page-break-inside: auto; }
 .gutter { width: 22pt; }
 .panel > .label { margin-bottom: 5pt; padding-bottom: 3pt; border-bottom: 0.75pt solid ${text}; }
 .fields { margin-top: 3pt; table-layout: auto; }

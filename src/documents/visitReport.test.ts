@@ -1,5 +1,5 @@
 import { deleteRecord } from '@/database/records';
-import { createVisitReportLoader } from '@/services/documentLoaders';
+import { createJobReportLoader, createVisitReportLoader } from '@/services/documentLoaders';
 
 import {
   addFinishedVisit,
@@ -78,6 +78,12 @@ test('past the photo limit, names the report that has the other photos', async (
   const html = await printVisit();
   expect(countImages(html)).toBe(MAXIMUM_VISIT_PHOTO_COUNT + 1);
   expect(extractText(html)).toContain('Report 2027-0030 has 3 further photos.');
+});
+
+test('the report of one of its jobs refers to the visit for the signature', async () => {
+  const { context, entries } = await createVisit([{}, {}]);
+  const html = await printHtml(context, createJobReportLoader(entries[0].jobId));
+  expect(extractText(html)).toContain('See the site visit report');
 });
 
 test('a system that was deleted later stays in the summary', async () => {

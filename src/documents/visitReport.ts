@@ -178,7 +178,7 @@ export function buildVisitReport(visit: FinishedVisit, locale: DocumentLocale): 
           {
             ...visit,
             business,
-            isCustomerUnavailable: visit.signaturePath === null,
+            unsignedText: t('documents.signature.unavailable'),
             reference: joinDetails([numberedTitle, date]),
             statement: t('documents.visit.signOff'),
           },

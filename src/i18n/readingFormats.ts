@@ -4,42 +4,32 @@ import type { Formats } from './formats';
 import type { Measure } from './measureFormats';
 
 export type ReadingName = Exclude<keyof JobReadings, 'atmosphericBar'>;
-export type ReadingMeasure = Pick<Measure, 'symbol' | 'fractionDigits' | 'fromMetric'>;
 
-const CURRENT_MEASURE: ReadingMeasure = {
-  symbol: 'A',
-  fractionDigits: 1,
-  fromMetric: (currentA) => currentA,
-};
-
-/** The user's unit for one of a job's readings. */
-export function getReadingMeasure(
-  name: ReadingName,
+/** The user's unit for each of a job's readings. */
+export function createReadingMeasures(
+  formats: Formats,
   { atmosphericBar }: JobReadings,
-  formats: Formats,
-): ReadingMeasure {
-  switch (name) {
-    case 'lpBar':
-    case 'hpBar':
-      return formats.createGaugePressureMeasure(atmosphericBar);
-    case 'superheatK':
-    case 'subcoolingK':
-      return formats.temperatureDifference;
-    case 'currentA':
-      return CURRENT_MEASURE;
-    default:
-      return formats.temperature;
-  }
-}
-
-/** The value and its symbol, or `null` if the reading was not taken. */
-export function formatReading(
-  name: ReadingName,
-  readings: JobReadings,
-  formats: Formats,
-): string | null {
-  const metricValue = readings[name];
-  if (metricValue === null) return null;
-  const { symbol, fractionDigits, fromMetric } = getReadingMeasure(name, readings, formats);
-  return `${formats.formatNumber(fromMetric(metricValue), fractionDigits)}\u00a0${symbol}`;
+): Record<ReadingName, Measure> {
+  const { temperature, temperatureDifference } = formats;
+  const pressure = formats.createGaugePressureMeasure(atmosphericBar);
+  return {
+    lpBar: pressure,
+    hpBar: pressure,
+    suctionTempC: temperature,
+    liquidTempC: temperature,
+    superheatK: temperatureDifference,
+    subcoolingK: temperatureDifference,
+    supplyC: temperature,
+    returnC: temperature,
+    ambientC: temperature,
+    currentA: {
+      symbol: 'A',
+      fractionDigits: 1,
+      fromMetric: (amperes) => amperes,
+      toMetric: (amperes) => amperes,
+      formatValue: formats.formatQuantity,
+      format: (amperes) => `${formats.formatQuantity(amperes)}\u00a0A`,
+      formatInput: formats.formatInput,
+    },
+  };
 }

@@ -7,7 +7,7 @@ import { getProfile } from '@/database/profile';
 import { listRefrigerantMovements } from '@/database/refrigerantMovements';
 import { getSystemDueDates } from '@/database/systemDueDates';
 import { findSystem, listCustomerSystems } from '@/database/systems';
-import { findVisit } from '@/database/visits';
+import { findJobVisit, findVisit } from '@/database/visits';
 import type { ClosedJob } from '@/documents/closedJob';
 import { buildCustomerSheet } from '@/documents/customerSheet';
 import { buildJobReport } from '@/documents/jobReport';
@@ -35,7 +35,8 @@ async function findClosedJob(session: Session, jobId: string): Promise<ClosedJob
 export function createJobReportLoader(jobId: string): DocumentLoader {
   return async (session, locale) => {
     const job = await findClosedJob(session, jobId);
-    return job && buildJobReport(job, locale);
+    const isInVisit = (await findJobVisit(session, jobId)) !== null;
+    return job && buildJobReport({ ...job, isInVisit }, locale);
   };
 }
 

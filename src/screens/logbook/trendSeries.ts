@@ -1,7 +1,8 @@
 import { type CalendarDate, countDaysBetween } from '@/domain/calendarDate';
 import type { DatedReadings } from '@/domain/logbook';
 import type { Formats } from '@/i18n/formats';
-import { getReadingMeasure, type ReadingMeasure, type ReadingName } from '@/i18n/readingFormats';
+import type { Measure } from '@/i18n/measureFormats';
+import { createReadingMeasures, type ReadingName } from '@/i18n/readingFormats';
 import type { ColorName } from '@/theme';
 
 import { findRoundStep, listMultiples } from '../tools/roundSteps';
@@ -15,7 +16,7 @@ export interface TrendPoint {
 export interface TrendSeries {
   name: ReadingName;
   color: ColorName;
-  measure: ReadingMeasure;
+  measure: Measure;
   /** Oldest first. */
   points: TrendPoint[];
 }
@@ -43,7 +44,7 @@ export function buildTrendSeries(history: DatedReadings[], formats: Formats): Tr
     const samples = history.flatMap(({ doneDate, readings }) => {
       const metricValue = readings[name];
       if (metricValue === null) return [];
-      const measure = getReadingMeasure(name, readings, formats);
+      const measure = createReadingMeasures(formats, readings)[name];
       const value = Number(measure.fromMetric(metricValue).toFixed(measure.fractionDigits));
       return [{ measure, point: { date: doneDate, value } }];
     });

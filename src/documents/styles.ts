@@ -52,7 +52,7 @@ h1 { color: ${primary}; font-size: 22pt; line-height: 1.12; letter-spacing: -0.0
 .gutter { width: 22pt; }
 .panel > .label { margin-bottom: 5pt; padding-bottom: 3pt; border-bottom: 0.75pt solid ${text}; }
 .fields { margin-top: 3pt; table-layout: auto; }
-.fields th, .fields td, .ruled td { vertical-align: baseline; }
+.fields th, .ruled td > .secondary:first-child { line-height: 12.35pt; }
 .fields th { width: 1%; padding-right: 12pt; color: ${textSecondary}; font-size: 8.5pt; white-space: nowrap; }
 .fields td { white-space: pre-line; overflow-wrap: anywhere; }
 

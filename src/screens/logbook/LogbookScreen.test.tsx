@@ -30,7 +30,9 @@ async function openLogbook(jobs, profile) {
 
 test('a record shows its leak and top-up, and opens its job', async () => {
   await openLogbook([LEAK_REPAIR]);
-  await pressButton(/Leak repaired.*Location: Flare nut.*1\.2\skg of R-404A added.*Cylinder B-7/s);
+  expect(await screen.findByText('Location: Flare nut')).toBeOnTheScreen();
+  expect(screen.getByText('Virgin · Cylinder B-7')).toBeOnTheScreen();
+  await pressButton('1.2 kg of R-404A added');
   expect(await screen.findByText('Job closed')).toBeOnTheScreen();
 });
 
@@ -58,6 +60,7 @@ test('a free user gets the PDF only after buying Pro', async () => {
   expect(shareFile).not.toHaveBeenCalled();
 
   await pressButton(/Buy for/);
+  await pressButton('Continue');
   await waitFor(() => expect(shareFile).toHaveBeenCalledTimes(1));
   expect(shareFile.mock.calls[0][0].path).toMatch(/F-gas logbook .* Cold room\.pdf$/);
 });

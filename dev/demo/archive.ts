@@ -1,6 +1,69 @@
+import { insertAttachment } from '@/database/attachments';
+import type { Session } from '@/database/connection';
+import { updateNameplatePath } from '@/database/systems';
+import type { AttachmentDetails, AttachmentKind, AttachmentOwner } from '@/domain/attachment';
 import type { ServiceContext } from '@/services/serviceContext';
+import { type NewFile, saveFilesWithRecords } from '@/services/storedFiles';
 
+import { drawFloorPlan, drawNameplate } from './archiveImages';
 import type { DemoRecords } from './customers';
+import { buildManualPdf } from './manualPdf';
 
-// PLACEHOLDER
-export async function seedArchive(_context: ServiceContext, _records: DemoRecords): Promise<void> {}
+export async function seedArchive(context: ServiceContext, records: DemoRecords): Promise<void> {
+  const butcher: AttachmentOwner = { ownerType: 'customer', ownerId: records.customerIds.butcher };
+  const coldRoom: AttachmentOwner = { ownerType: 'system', ownerId: records.systemIds.coldRoom };
+
+  function saveFile(
+    kind: AttachmentKind,
+    bytes: Uint8Array,
+    writeRecord: (session: Session, path: string) => Promise<unknown>,
+  ) {
+    const file: NewFile = {
+      extension: kind === 'pdf' ? 'pdf' : 'jpg',
+      write: (path) => context.device.fileStore.writeBytes(path, bytes),
+    };
+    return saveFilesWithRecords(context, [file], (session, [path = '']) =>
+      writeRecord(session, path),
+    );
+  }
+
+  function addPdf(owner: AttachmentOwner, details: AttachmentDetails, lines: string[]) {
+    const { bytes } = buildManualPdf(details.title, [{ heading: details.title, lines }]);
+    return saveFile('pdf', bytes, (session, path) =>
+      insertAttachment(session, owner, { ...details, kind: 'pdf', path }),
+    );
+  }
+
+  await addPdf(butcher, { title: 'Maintenance contract', category: 'contract' }, [
+    'Between Frigo Service Emilia and Macelleria Conti.',
+    'Two service visits a year, including the statutory leak check.',
+    'Breakdowns are attended within one working day.',
+  ]);
+  await addPdf(butcher, { title: 'Fan motor invoice', category: 'invoice' }, [
+    'Supply and fitting of one evaporator fan motor.',
+  ]);
+  await addPdf(coldRoom, { title: 'Commissioning certificate', category: 'certificate' }, [
+    'Nordfrost CU-240, serial number 24A0071938.',
+    'Pressure tested with nitrogen, evacuated and charged with 12 kg of R-448A.',
+  ]);
+  await saveFile('photo', await drawFloorPlan(), (session, path) =>
+    insertAttachment(session, butcher, {
+      title: 'Ground floor',
+      category: 'floorPlan',
+      kind: 'photo',
+      path,
+    }),
+  );
+
+  const nameplate = await drawNameplate('Nordfrost', [
+    ['Model', 'CU-240'],
+    ['Serial no.', '24A0071938'],
+    ['Refrigerant', 'R-448A'],
+    ['Charge', '12.0 kg'],
+    ['Supply', '400 V 3~ 50 Hz'],
+    ['PS high / low', '28 / 19 bar'],
+  ]);
+  await saveFile('photo', nameplate, (session, path) =>
+    updateNameplatePath(session, coldRoom.ownerId, path),
+  );
+}

@@ -1,5 +1,9 @@
+import { EMPTY_SYSTEM_FIELDS } from '@/domain/system';
+
 import { addCustomer, addSystem, createTestContext } from '../../test/testContext';
 import { searchCustomers, searchSystems } from './customerSearch';
+import { deleteRecord } from './records';
+import { updateSystem } from './systems';
 
 const FIRST_PAGE = { offset: 0, limit: 50 };
 let context;
@@ -53,6 +57,21 @@ test.each([
 
 test.each(["x' OR 1=1 --", 'a%z', 'backerei chiller'])('"%s" finds nothing', async (query) => {
   expect(await findNames(query)).toEqual([]);
+});
+
+test('a search follows an edited serial number', async () => {
+  const systemId = await addSystem(context, { customerId: bakeryId, serial: 'OLD-1' });
+  const fields = { ...EMPTY_SYSTEM_FIELDS, label: 'Freezer', serial: 'NEW-1' };
+  await updateSystem(context.database, systemId, fields);
+  expect(await findNames('new1')).toEqual(['Bäckerei Weiß']);
+  expect(await findNames('old1')).toEqual([]);
+});
+
+test('after a delete, a search finds only the remaining systems', async () => {
+  const systemId = await addSystem(context, { customerId: bakeryId, serial: 'OLD-1' });
+  await deleteRecord(context.database, 'systems', systemId);
+  expect(await findNames('old1')).toEqual([]);
+  expect(await findNames('vf551902')).toEqual(['Bäckerei Weiß']);
 });
 
 test('a match through a system names that system', async () => {

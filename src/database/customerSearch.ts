@@ -9,6 +9,8 @@ import { parseSystemRow, SYSTEM_COLUMNS } from './systems';
 
 /** Lets one query mix a customer's and a system's terms, as in "aurora freezer". */
 const COMBINED_SEARCH_TEXT = `customers.search_text || ' ' || systems.search_text`;
+/** A superset of every combined text of one customer, which rules it out in a single test. */
+const CANDIDATE_SEARCH_TEXT = `customers.search_text || ' ' || customers.systems_search_text`;
 
 type MatchedSystem = Pick<System, 'id' | 'label' | 'brand' | 'model' | 'serial'>;
 
@@ -28,6 +30,7 @@ export async function searchCustomers(
   query: string,
   { limit, offset }: Page,
 ): Promise<CustomerListItem[]> {
+  const candidateMatch = buildSearchCondition(CANDIDATE_SEARCH_TEXT, query);
   const ownMatch = buildSearchCondition('customers.search_text', query);
   const systemMatch = buildSearchCondition(COMBINED_SEARCH_TEXT, query);
   const matchingSystems = `FROM systems WHERE customer_id = customers.id AND ${systemMatch.sql}`;
@@ -41,9 +44,9 @@ export async function searchCustomers(
          ${matchingSystems} ORDER BY systems.sort_key, systems.id LIMIT 1
        ) END AS match
      FROM customers
-     WHERE (${ownMatch.sql}) OR EXISTS (SELECT 1 ${matchingSystems})
+     WHERE ${candidateMatch.sql} AND ((${ownMatch.sql}) OR EXISTS (SELECT 1 ${matchingSystems}))
      ORDER BY customers.sort_key, customers.id LIMIT ? OFFSET ?`,
-    [...terms, ...terms, limit, offset],
+    [...terms, ...candidateMatch.parameters, ...terms, limit, offset],
   );
   return rows.map(({ match, ...customer }) => ({
     ...customer,
@@ -57,7 +60,10 @@ export async function searchSystems(
   { query, customerId }: { query: string; customerId?: string },
   { limit, offset }: Page,
 ): Promise<SystemListItem[]> {
-  const match = buildSearchCondition(
+  const customerMatch = customerId
+    ? { sql: 'customers.id = ?', parameters: [customerId] }
+    : buildSearchCondition(CANDIDATE_SEARCH_TEXT, query);
+  const systemMatch = buildSearchCondition(
     customerId ? 'systems.search_text' : COMBINED_SEARCH_TEXT,
     query,
   );
@@ -65,9 +71,9 @@ export async function searchSystems(
   const rows = await session.queryRows<StoredRow<SystemListItem>>(
     `SELECT ${SYSTEM_COLUMNS}, customers.name AS customerName
      FROM customers CROSS JOIN systems ON systems.customer_id = customers.id
-     WHERE ${match.sql} ${customerId ? 'AND customers.id = ?' : ''}
+     WHERE ${customerMatch.sql} AND ${systemMatch.sql}
      ORDER BY customers.sort_key, customers.id, systems.sort_key, systems.id LIMIT ? OFFSET ?`,
-    [...match.parameters, ...(customerId ? [customerId] : []), limit, offset],
+    [...customerMatch.parameters, ...systemMatch.parameters, limit, offset],
   );
   return rows.map((row) => ({ ...parseSystemRow(row), customerName: row.customerName }));
 }

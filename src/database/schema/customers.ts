@@ -1,5 +1,11 @@
 import { RECORD_COLUMNS } from './recordColumns';
 
+const REBUILD_SYSTEMS_SEARCH_TEXT = `
+  UPDATE customers SET systems_search_text = (
+    SELECT coalesce(group_concat(search_text, ' '), '') FROM systems
+    WHERE customer_id = old.customer_id
+  ) WHERE id = old.customer_id;`;
+
 export const CUSTOMERS_SCHEMA = `
 CREATE TABLE customers (${RECORD_COLUMNS},
   name TEXT NOT NULL CHECK (name <> ''),
@@ -12,9 +18,12 @@ CREATE TABLE customers (${RECORD_COLUMNS},
   contact_name TEXT NOT NULL,
   contact_phone TEXT NOT NULL,
   sort_key TEXT NOT NULL,
-  search_text TEXT NOT NULL
+  search_text TEXT NOT NULL,
+  -- The search_text of all its systems, kept by the triggers below. It lets a search skip a
+  -- customer without reading its systems.
+  systems_search_text TEXT NOT NULL DEFAULT ''
 ) STRICT;
-CREATE INDEX customers_by_name ON customers (sort_key, id);
+CREATE INDEX customers_by_name ON customers (sort_key, id, search_text, systems_search_text);
 
 CREATE TABLE systems (${RECORD_COLUMNS},
   customer_id TEXT NOT NULL REFERENCES customers ON DELETE CASCADE,
@@ -35,8 +44,18 @@ CREATE TABLE systems (${RECORD_COLUMNS},
   sort_key TEXT NOT NULL,
   search_text TEXT NOT NULL
 ) STRICT;
--- search_text makes this a covering index for the customer search.
-CREATE INDEX systems_by_customer ON systems (customer_id, sort_key, id, search_text);
+CREATE INDEX systems_by_customer ON systems (customer_id, sort_key, id);
+
+CREATE TRIGGER systems_insert_search_text AFTER INSERT ON systems
+BEGIN
+  UPDATE customers SET systems_search_text = systems_search_text || ' ' || new.search_text
+  WHERE id = new.customer_id;
+END;
+CREATE TRIGGER systems_update_search_text AFTER UPDATE OF search_text ON systems
+  WHEN old.search_text <> new.search_text
+  BEGIN ${REBUILD_SYSTEMS_SEARCH_TEXT} END;
+CREATE TRIGGER systems_delete_search_text AFTER DELETE ON systems
+  BEGIN ${REBUILD_SYSTEMS_SEARCH_TEXT} END;
 
 CREATE TABLE attachments (${RECORD_COLUMNS},
   customer_id TEXT REFERENCES customers ON DELETE CASCADE,

@@ -16,7 +16,8 @@ export function SystemEditorScreen({ navigation, route }: ScreenProps<'SystemEdi
   );
 
   function leaveEditor(savedId: string) {
-    if (startsJob) navigation.replace('NewJob', { customerId });
+    // Reuses a NewJob route lower in the stack, and otherwise replaces the editor with one.
+    if (startsJob) navigation.popTo('NewJob', { customerId });
     else if (systemId) navigation.goBack();
     // Replaces the original's screen, so that Back does not walk through every duplicate.
     else if (duplicatedSystemId) navigation.popTo('System', { systemId: savedId });

@@ -8,12 +8,16 @@ import type { Customer } from '@/domain/customer';
 
 import { DetailRow } from './DetailRow';
 
+/** The header can truncate a longer name, so the card repeats it in full. */
+const MAXIMUM_HEADER_NAME_LENGTH = 40;
+
 export function CustomerContactCard({ customer }: { customer: Customer }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { name, address, phone, contactName, contactPhone } = customer;
   const contact = [contactName, contactPhone].filter(Boolean).join('\n');
   const rows = [
+    { field: 'name', value: name.length > MAXIMUM_HEADER_NAME_LENGTH ? name : '', action: null },
     {
       field: 'address',
       value: address,

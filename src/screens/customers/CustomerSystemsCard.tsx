@@ -43,7 +43,9 @@ export function CustomerSystemsCard(props: CustomerSystemsCardProps) {
     <>
       <ListCard
         title={t('systems.listTitle')}
-        action={<IconButton icon="add" label={t('systems.add')} onPress={addSystem} />}
+        action={
+          <IconButton icon="add" label={t('systems.add')} variant="plain" onPress={addSystem} />
+        }
       >
         {firstSystems.map((system) => (
           <SystemRow key={system.id} system={system} onPress={() => openSystem(system)} />

@@ -16,7 +16,8 @@ import { SYSTEM_FLAGS, type SystemFields } from '@/domain/system';
 import type { createSystemSchema, SystemInput } from '@/i18n/customerSchemas';
 import { useFormats } from '@/stores/profileStore';
 
-const NEUTRAL_TEXT_FIELDS = { label: '-', brand: '', model: '', serial: '' };
+/** Valid values, so that an error in one of these fields does not hide the summary. */
+const VALID_TEXT_FIELDS = { label: '-', brand: '', model: '', serial: '' };
 
 interface RefrigerantFieldsCardProps {
   control: Control<SystemInput, unknown, SystemFields>;
@@ -33,16 +34,20 @@ export function RefrigerantFieldsCard({ control, schema }: RefrigerantFieldsCard
   const [isUnlisted, setIsUnlisted] = useState(code !== '' && !findRefrigerant(code));
   const listedCode = isUnlisted ? normalizeRefrigerantCode(code) : null;
 
-  // The summary shows what saving would store, whatever the state of the other text fields.
   const input = useWatch({ control });
-  const { data: fields } = schema.safeParse({ ...input, ...NEUTRAL_TEXT_FIELDS });
+  const { data: fields } = schema.safeParse({ ...input, ...VALID_TEXT_FIELDS });
 
-  function selectRefrigerant(newCode: string, isNewCodeUnlisted = false) {
+  function selectRefrigerant(newCode: string) {
     setIsPickerOpen(false);
-    if (isUnlisted && isNewCodeUnlisted) return;
-    setIsUnlisted(isNewCodeUnlisted);
+    setIsUnlisted(false);
     codeField.onChange(newCode);
     gwpField.onChange('');
+  }
+
+  function selectUnlisted() {
+    setIsPickerOpen(false);
+    setIsUnlisted(true);
+    if (!isUnlisted) codeField.onChange('');
   }
 
   return (
@@ -107,8 +112,8 @@ export function RefrigerantFieldsCard({ control, schema }: RefrigerantFieldsCard
       {isPickerOpen && (
         <RefrigerantPicker
           selectedCode={isUnlisted ? null : code || null}
-          onSelect={(newCode) => selectRefrigerant(newCode)}
-          onSelectUnlisted={() => selectRefrigerant('', true)}
+          onSelect={selectRefrigerant}
+          onSelectUnlisted={selectUnlisted}
           onClose={() => setIsPickerOpen(false)}
         />
       )}

@@ -46,6 +46,7 @@ export function SystemForm(props: SystemFormProps) {
     resolver: zodResolver(schema),
     defaultValues: recoveredDraft?.input ?? formatSystemInput(initialFields, formats),
   });
+  // A picked photo; `null` removes the stored nameplate and `undefined` keeps it.
   const [nameplateSourcePath, setNameplateSourcePath] = useState<string | null | undefined>(
     recoveredDraft?.nameplateSourcePath,
   );

@@ -135,6 +135,7 @@ test('archive', async ({ page }) => {
   await captureScreen(page, 'archive-photo');
   await pressButton(page, t('common.back'));
   await pressText(page, 'Maintenance contract');
+  await getControl(page, 'img', 'PDF page 1').waitFor();
   await captureScreen(page, 'archive-pdf');
   await pressButton(page, t('common.back'));
   await pressButton(page, t('archive.add'));

@@ -11,6 +11,7 @@ import { addCustomer, addSystem, createTestContext } from '../../test/testContex
 import { deleteCustomer } from './deleteCustomer';
 import { deleteSystem } from './deleteSystem';
 import { saveNameplate } from './saveSystem';
+import { startVisit } from './visits';
 
 let context;
 let partId;
@@ -90,7 +91,8 @@ test('the counts of a system leave out its customer and siblings', async () => {
 
 test('deleting a customer leaves no row or file of it, and removes nothing else', async () => {
   const stateWithoutCustomer = await captureState();
-  const { customerId } = await addServicedCustomer();
+  const { customerId, systemId } = await addServicedCustomer();
+  await startVisit(context, customerId, [systemId]);
   await deleteCustomer(context, customerId);
   expect(await captureState()).toEqual(stateWithoutCustomer);
   expect((await listReferencedPaths(context.database)).sort()).toEqual(stateWithoutCustomer.paths);

@@ -188,3 +188,18 @@ test('deleting a system returns to its customer', async () => {
   await pressButton('Delete');
   expect(await screen.findByText(/Add the cold rooms/)).toBeOnTheScreen();
 });
+
+test('a job for a new customer passes through both editors and returns to New job', async () => {
+  await renderApp(context);
+  await pressButton('New job or reminder');
+  await pressButton(/New job$/);
+  await pressButton(/New customer|Add customer/);
+  await fillField('Name', 'Nuvola');
+  await pressButton('Save and continue');
+  await screen.findByRole('heading', { name: 'New system' });
+  await fillField('Name', 'Freezer');
+  await pressButton('Save and continue');
+  expect(await screen.findByRole('button', { name: 'System: Freezer' })).toBeOnTheScreen();
+  await pressButton('Back');
+  expect(await screen.findByRole('tab', { name: 'Today' })).toBeOnTheScreen();
+});

@@ -61,7 +61,8 @@ export function buildSnippet(text: string, terms: string[]): SnippetPart[] {
   const matches = listMatches(text, words, terms);
   const earliestStart = findBestOffset(matches) - LEADING_CONTEXT_LENGTH;
   const start = earliestStart > 0 ? (words.find((word) => word.start >= earliestStart)?.start ?? 0) : 0;
-  const end = words.find((word) => word.end >= start + SNIPPET_LENGTH)?.end ?? text.length;
+  const wordEnd = words.find((word) => word.end >= start + SNIPPET_LENGTH)?.end ?? text.length;
+  const end = Math.min(wordEnd, start + 2 * SNIPPET_LENGTH);
 
   const parts: SnippetPart[] = start > 0 ? [{ text: '…', isMatch: false }] : [];
   let offset = start;
@@ -74,7 +75,7 @@ export function buildSnippet(text: string, terms: string[]): SnippetPart[] {
   }
   for (const match of matches.filter((candidate) => candidate.start < end)) {
     appendPart(match.start, false);
-    appendPart(match.end, true);
+    appendPart(Math.min(match.end, end), true);
   }
   appendPart(end, false);
   return offset < text.length ? [...parts, { text: '…', isMatch: false }] : parts;

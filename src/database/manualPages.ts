@@ -1,5 +1,5 @@
 /** The indexing states of pages: `pending`, then `indexed` or `failed`. */
-import { buildIndexTokens } from '@/domain/manualTokens';
+import { listIndexKeys } from '@/domain/manualTokens';
 
 import type { Session } from './connection';
 import { queryCount, queryFirstRow } from './records';
@@ -69,12 +69,15 @@ export async function savePageText(
   );
   if (changeCount === 0) return;
 
-  const { words, suffixes } = buildIndexTokens(text);
-  await session.runStatement(
-    `INSERT INTO manual_page_index (rowid, words, suffixes)
-     VALUES ((SELECT id FROM manual_pages WHERE ${PAGE_CONDITION}), ?, ?)`,
-    [manualId, pageNumber, words, suffixes],
-  );
+  // Two spaces around each key give trigrams that stand for its first one or two characters.
+  const tokens = ['', ...listIndexKeys(text), ''].join('  ');
+  for (const index of ['manual_words', 'manual_trigrams']) {
+    await session.runStatement(
+      `INSERT INTO ${index} (rowid, tokens)
+       VALUES ((SELECT id FROM manual_pages WHERE ${PAGE_CONDITION}), ?)`,
+      [manualId, pageNumber, tokens],
+    );
+  }
 }
 
 export async function retryFailedPages(session: Session, manualId: string): Promise<void> {

@@ -7,7 +7,7 @@ import type { Page } from './records';
  * Ranking costs time for every match, so a term on more pages than this is ranked among the most
  * recently added ones. A search within one manual ranks every match.
  */
-const MAXIMUM_RANKED_PAGE_COUNT = 2000;
+const MAXIMUM_RANKED_PAGE_COUNT = 1000;
 
 export interface PageSearch {
   query: string;
@@ -23,39 +23,65 @@ export interface PageResult {
   text: string;
 }
 
-/**
- * FTS5 expressions from the best kind of match to the weakest: the query as a code or a phrase,
- * its terms as whole words, and its terms as parts of words. A term has only letters and digits,
- * so none can end its quotes.
- */
-function buildMatchExpressions(terms: string[]): string[] {
-  const distinctTerms = [...new Set(terms)];
-  const wholeWords = `words: (${distinctTerms.map((term) => `"${term}"`).join(' ')})`;
-  const partialWords = distinctTerms.map((term) => `"${term}"*`).join(' ');
-  if (terms.length === 1) return [wholeWords, partialWords];
-
-  const code = `"${terms.join('')}"`;
-  return [`words: (${code} OR "${terms.join(' ')}")`, wholeWords, `${code}* OR (${partialWords})`];
+interface IndexQuery {
+  index: 'manual_words' | 'manual_trigrams';
+  /** A term has only letters and digits, so none can end its quotes in this FTS5 expression. */
+  expression: string;
 }
 
-async function rankPageIds(session: Session, expression: string, manualId?: string) {
-  const matches = `
-    SELECT manual_page_index.rowid AS id, bm25(manual_page_index, 4, 1) AS score
-    FROM manual_page_index`;
-  const rows = await (manualId === undefined
-    ? session.queryRows<{ ids: string }>(
-        `SELECT json_group_array(id ORDER BY score, id) AS ids FROM (${matches}
-           WHERE manual_page_index MATCH ? ORDER BY rowid DESC LIMIT ${MAXIMUM_RANKED_PAGE_COUNT})`,
-        [expression],
-      )
-    : // One statement inserts a manual's pages, so no other manual has an id in their range.
-      session.queryRows<{ ids: string }>(
-        `SELECT json_group_array(id ORDER BY score, id) AS ids FROM (${matches}
-           WHERE manual_page_index MATCH ?
-             AND rowid >= (SELECT min(id) FROM manual_pages WHERE manual_id = ?)
-             AND rowid <= (SELECT max(id) FROM manual_pages WHERE manual_id = ?) LIMIT -1)`,
-        [expression, manualId, manualId],
-      ));
+/**
+ * Matches `tokens`, in any order, within `spanLength` consecutive positions. It replaces a phrase,
+ * which bm25 would count over the whole index at several times the cost of its single tokens.
+ */
+function buildNearExpression(tokens: string[], spanLength: number): string {
+  return `NEAR("${tokens.join('" "')}", ${spanLength - 2})`;
+}
+
+/** Matches the keys for which `containsTerm` holds. */
+function buildTrigramExpression(term: string): string {
+  if (term.length === 1) return `"  ${term}"`;
+  if (term.length === 2) return `(" ${term}" OR "${term} ")`;
+  // Numbers repeat trigrams, as 10000 does, so only a phrase matches them exactly.
+  if (term.length === 3 || /\d/.test(term)) return `"${term}"`;
+
+  const overlappingTrigrams = [term.slice(-3)];
+  for (let offset = 0; offset < term.length - 3; offset += 2) {
+    overlappingTrigrams.push(term.slice(offset, offset + 3));
+  }
+  return buildNearExpression(overlappingTrigrams, term.length - 2);
+}
+
+/** From the best kind of match to the weakest: adjacent words, whole words, parts of words. */
+function buildIndexQueries(terms: string[]): IndexQuery[] {
+  const distinctTerms = [...new Set(terms)];
+  const separateQueries: IndexQuery[] = [
+    { index: 'manual_words', expression: `"${distinctTerms.join('" AND "')}"` },
+    { index: 'manual_trigrams', expression: distinctTerms.map(buildTrigramExpression).join(' AND ') },
+  ];
+  if (terms.length === 1) return separateQueries;
+
+  const expression = `"${terms.join('')}" OR ${buildNearExpression(distinctTerms, terms.length)}`;
+  return [{ index: 'manual_words', expression }, ...separateQueries];
+}
+
+async function rankPageIds(session: Session, { index, expression }: IndexQuery, manualId?: string) {
+  // One statement inserts a manual's pages, so no other manual has an id in their range.
+  const scope =
+    manualId === undefined
+      ? { sql: `ORDER BY rowid DESC LIMIT ${MAXIMUM_RANKED_PAGE_COUNT}`, parameters: [] }
+      : {
+          sql: `AND rowid >= (SELECT min(id) FROM manual_pages WHERE manual_id = ?)
+                AND rowid <= (SELECT max(id) FROM manual_pages WHERE manual_id = ?)`,
+          parameters: [manualId, manualId],
+        };
+  // One JSON value crosses from native code much faster than a row for each match.
+  const rows = await session.queryRows<{ ids: string }>(
+    `WITH matches AS MATERIALIZED (
+       SELECT rowid AS id, bm25(${index}) AS score FROM ${index}
+       WHERE ${index} MATCH ? ${scope.sql})
+     SELECT json_group_array(id ORDER BY score, id) AS ids FROM matches`,
+    [expression, ...scope.parameters],
+  );
   return rows.flatMap((row) => JSON.parse(row.ids) as number[]);
 }
 
@@ -69,9 +95,9 @@ export async function searchPages(
   if (terms.length === 0) return [];
 
   const pageIds = new Set<number>();
-  for (const expression of buildMatchExpressions(terms)) {
+  for (const indexQuery of buildIndexQueries(terms)) {
     if (pageIds.size >= offset + limit) break;
-    for (const pageId of await rankPageIds(session, expression, manualId)) pageIds.add(pageId);
+    for (const pageId of await rankPageIds(session, indexQuery, manualId)) pageIds.add(pageId);
   }
   return session.queryRows(
     `SELECT CAST(manual_pages.id AS TEXT) AS id, manual_id AS manualId, title AS manualTitle,

@@ -1,4 +1,4 @@
-import { listJoinedWords, listSuffixes, listWords, type Token } from './manualTokens';
+import { containsTerm, listJoinedWords, listWords, type Token } from './manualTokens';
 
 export interface SnippetPart {
   text: string;
@@ -9,13 +9,8 @@ interface Match extends Token {
   term: string;
 }
 
-const SNIPPET_LENGTH = 140;
-const LEADING_CONTEXT_LENGTH = 40;
-
-function containsTerm(key: string, term: string): boolean {
-  if (!key.includes(term)) return false;
-  return key.startsWith(term) || listSuffixes(key).some((suffix) => suffix.startsWith(term));
-}
+const SNIPPET_LENGTH = 115;
+const LEADING_CONTEXT_LENGTH = 30;
 
 /** The shortest tokens that contain `term`; only the whole words, if there are any. */
 function findMatches(tokens: Token[], term: string): Match[] {

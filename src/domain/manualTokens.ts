@@ -13,12 +13,10 @@ const PLAIN_WORD_PATTERN = /^[a-z\d]+$/i;
 /** Punctuation without a space, as in `R-404A`, or a hyphen at the end of a line. */
 const TIGHT_SEPARATOR_PATTERN = /^(?:\S{1,2}|[-\u00ad\u2010] ?\n)$/;
 const SPACED_SEPARATOR_PATTERN = /^ ?[-–/]? ?$/;
+/** Two letter groups of a model number, as in `ZB 45 KCE TFD`. */
+const MODEL_LETTERS_PATTERN = /^[A-Z]{1,4} [A-Z]{1,4}$/;
 const MAXIMUM_JOINED_WORD_COUNT = 6;
 const MAXIMUM_CODE_LETTER_COUNT = 3;
-const MINIMUM_COMPOUND_LENGTH = 5;
-/** A word's suffixes grow with the square of its length. */
-const MAXIMUM_COMPOUND_LENGTH = 80;
-const MINIMUM_PART_LENGTH = 2;
 
 function hasDigit(key: string): boolean {
   return /\d/.test(key);
@@ -34,13 +32,13 @@ export function listWords(text: string): Token[] {
   return words;
 }
 
+function isCodePart({ key }: Token): boolean {
+  return key.length <= MAXIMUM_CODE_LETTER_COUNT || hasDigit(key);
+}
+
 /** Whether two neighbours can be parts of one code, as in `E 04`, and unlike `Table 4`. */
 function isCodePair(left: Token, right: Token): boolean {
-  const keys = [left.key, right.key];
-  return (
-    keys.some(hasDigit) &&
-    keys.every((key) => key.length <= MAXIMUM_CODE_LETTER_COUNT || hasDigit(key))
-  );
+  return isCodePart(left) && isCodePart(right) && hasDigit(left.key + right.key);
 }
 
 /** Whether two neighbours are small numbers, as in a table row, and unlike `347 019 01`. */
@@ -53,12 +51,10 @@ function isNumberSeries(left: Token, right: Token): boolean {
 
 function isJoinable(text: string, left: Token, right: Token): boolean {
   const separator = text.slice(left.end, right.start);
-  return (
-    TIGHT_SEPARATOR_PATTERN.test(separator) ||
-    (isCodePair(left, right) &&
-      SPACED_SEPARATOR_PATTERN.test(separator) &&
-      !isNumberSeries(left, right))
-  );
+  if (TIGHT_SEPARATOR_PATTERN.test(separator)) return true;
+  if (!SPACED_SEPARATOR_PATTERN.test(separator)) return false;
+  if (MODEL_LETTERS_PATTERN.test(text.slice(left.start, right.end))) return true;
+  return isCodePair(left, right) && !isNumberSeries(left, right);
 }
 
 /** Each run of `words` that a user may type as one: `R 404 A` gives r404, r404a and 404a. */
@@ -79,27 +75,16 @@ export function listJoinedWords(text: string, words: Token[]): Token[] {
   return joinedWords;
 }
 
-/** A prefix query on these finds a word inside a compound, or the middle of a part number. */
-export function listSuffixes(key: string): string[] {
-  const isCode = hasDigit(key);
-  if (key.length > MAXIMUM_COMPOUND_LENGTH) return [];
-  if (!isCode && key.length < MINIMUM_COMPOUND_LENGTH) return [];
-  const suffixes: string[] = [];
-  const lastOffset = key.length - MINIMUM_PART_LENGTH;
-  for (let offset = isCode ? 1 : MINIMUM_PART_LENGTH; offset <= lastOffset; offset++) {
-    suffixes.push(key.slice(offset));
-  }
-  return suffixes;
+/** What the index holds for a page: its words in order, then its joined words. */
+export function listIndexKeys(text: string): string[] {
+  const words = listWords(text);
+  return [...words, ...listJoinedWords(text, words)].map(({ key }) => key);
 }
 
-/** The two columns of the full-text index. `words` starts with the page's words in order. */
-export function buildIndexTokens(text: string): { words: string; suffixes: string } {
-  const words = listWords(text);
-  const keys = [...words, ...listJoinedWords(text, words)].map(({ key }) => key);
-  // A word hyphenated at a line break has suffixes that neither half has.
-  const compounds = keys.filter((key, index) => index < words.length || !hasDigit(key));
-  const suffixes = new Set([...new Set(compounds)].flatMap(listSuffixes));
-  return { words: keys.join(' '), suffixes: [...suffixes].join(' ') };
+/** The index has trigrams, so a shorter term is not found in the middle of a word. */
+export function containsTerm(key: string, term: string): boolean {
+  if (term.length === 1) return key.startsWith(term);
+  return term.length === 2 ? key.startsWith(term) || key.endsWith(term) : key.includes(term);
 }
 
 /** The terms of a query, which hold only letters and digits. `R-404A` is one term. */

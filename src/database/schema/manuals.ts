@@ -13,7 +13,7 @@ CREATE TABLE manuals (${RECORD_COLUMNS},
 CREATE INDEX manuals_by_title ON manuals (sort_key, id);
 
 CREATE TABLE manual_pages (
-  -- The rowid in manual_page_index. It is explicit because VACUUM can renumber an implicit one.
+  -- The rowid in both indexes. It is explicit because VACUUM can renumber an implicit one.
   id INTEGER PRIMARY KEY,
   manual_id TEXT NOT NULL REFERENCES manuals ON DELETE CASCADE,
   page_number INTEGER NOT NULL CHECK (page_number > 0),
@@ -26,12 +26,19 @@ CREATE TABLE manual_pages (
 ) STRICT;
 CREATE INDEX manual_pages_by_state ON manual_pages (state, manual_id, page_number);
 
--- buildIndexTokens normalizes both columns, so the tokenizer only has to split at spaces.
-CREATE VIRTUAL TABLE manual_page_index USING fts5(
-  words, suffixes, tokenize = 'ascii', prefix = '1 2', content = '', contentless_delete = 1
+-- Both indexes hold the output of listIndexKeys, which is already normalized. The first finds whole
+-- words; the second finds any part of one, without the merge cost of a prefix query.
+CREATE VIRTUAL TABLE manual_words USING fts5(
+  tokens, tokenize = 'ascii', content = '', contentless_delete = 1
 );
-CREATE TRIGGER manual_pages_delete_index AFTER DELETE ON manual_pages WHEN old.state = 'indexed'
-  BEGIN DELETE FROM manual_page_index WHERE rowid = old.id; END;
+CREATE VIRTUAL TABLE manual_trigrams USING fts5(
+  tokens, tokenize = 'trigram case_sensitive 1', content = '', contentless_delete = 1
+);
+CREATE TRIGGER manual_pages_delete_tokens AFTER DELETE ON manual_pages WHEN old.state = 'indexed'
+  BEGIN
+    DELETE FROM manual_words WHERE rowid = old.id;
+    DELETE FROM manual_trigrams WHERE rowid = old.id;
+  END;
 
 CREATE TABLE system_manuals (
   system_id TEXT NOT NULL REFERENCES systems ON DELETE CASCADE,

@@ -6,12 +6,18 @@ import { Icon } from '@/components/Icon';
 import { Row } from '@/components/Row';
 import { listFailedPageNumbers } from '@/database/manualPages';
 import { useDatabaseQuery } from '@/hooks/useDatabaseQuery';
-import { createStyles, radius, spacing } from '@/theme';
+import { createStyles, spacing } from '@/theme';
 
 import { useIndexingRetry } from './useIndexingRetry';
 
-/** Floats over a page that could not be read: resizing the PDF view would move its content. */
-export function FailedPageNotice({ manualId, pageNumber }: { manualId: string; pageNumber: number }) {
+interface FailedPageNoticeProps {
+  manualId: string;
+  pageNumber: number;
+  /** For a PDF, whose view would jump if the notice resized it during a scroll. */
+  isFloating: boolean;
+}
+
+export function FailedPageNotice({ manualId, pageNumber, isFloating }: FailedPageNoticeProps) {
   const { t } = useTranslation();
   const styles = useStyles();
   const retryAction = useIndexingRetry(manualId);
@@ -20,7 +26,7 @@ export function FailedPageNotice({ manualId, pageNumber }: { manualId: string; p
   );
   if (!failedPageNumbers?.includes(pageNumber)) return null;
   return (
-    <Row gap="sm" style={styles.notice}>
+    <Row gap="sm" style={[styles.notice, isFloating && styles.floating]}>
       <Icon name="warning" size={18} color="warning" />
       <AppText variant="label" color="warning" style={styles.text}>
         {t('library.indexing.pageFailed')}
@@ -31,14 +37,7 @@ export function FailedPageNotice({ manualId, pageNumber }: { manualId: string; p
 }
 
 const useStyles = createStyles(({ colors }) => ({
-  notice: {
-    position: 'absolute',
-    top: spacing.sm,
-    left: spacing.lg,
-    right: spacing.lg,
-    paddingLeft: spacing.md,
-    borderRadius: radius.control,
-    backgroundColor: colors.warningTint,
-  },
+  notice: { paddingLeft: spacing.lg, backgroundColor: colors.warningTint },
+  floating: { position: 'absolute', bottom: 0, left: 0, right: 0 },
   text: { flex: 1, paddingVertical: spacing.xs },
 }));

@@ -83,7 +83,7 @@ export function ManualViewer({ manual, imagePaths, initialPageNumber }: ManualVi
           <ZoomableImage key={imagePath} path={imagePath} label={t('library.page', { pageNumber })} />
         )}
         {manual.failedPageCount > 0 && (
-          <FailedPageNotice manualId={manual.id} pageNumber={pageNumber} />
+          <FailedPageNotice manualId={manual.id} pageNumber={pageNumber} isFloating={manual.pdfPath !== null} />
         )}
       </View>
       {openSheet === 'search' && (

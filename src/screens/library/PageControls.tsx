@@ -22,14 +22,12 @@ export function PageControls(props: PageControlsProps) {
     <Row gap="sm">
       <IconButton icon="search" label={t('library.search.inManual')} onPress={onSearch} />
       <Touchable
-        aria-label={t('library.viewer.position', { pageNumber, pageCount })}
         accessibilityHint={t('library.viewer.goToPage')}
         onPress={onEnterPage}
         style={styles.position}
       >
-        <AppText variant="cardTitle" align="center" style={styles.figures}>
-          {pageNumber}
-          <AppText color="textSecondary"> / {pageCount}</AppText>
+        <AppText variant="bodyStrong" align="center" style={styles.figures}>
+          {t('library.viewer.position', { pageNumber, pageCount })}
         </AppText>
       </Touchable>
       <IconButton

@@ -17,7 +17,10 @@ export async function addPdfManual(context, pages, title = 'Service manual') {
 
 /** Its pages are pending. */
 export async function addPhotoManual(context, pageTexts, title = 'Photographed manual') {
-  return importPhotoManual(context, { title, photoPaths: await writePickedPhotos(context, pageTexts) });
+  return importPhotoManual(context, {
+    title,
+    photoPaths: await writePickedPhotos(context, pageTexts),
+  });
 }
 
 export async function addIndexedManual(context, pageTexts, title = 'Service manual') {

@@ -36,9 +36,16 @@ export function installManualFakes({ device }) {
 }
 
 /** Each page is its text, or `{ text, imageText }` for extraction and for recognition. */
-export async function writePickedPdf({ device }, pages, { status = 'opened', name = 'manual.pdf' } = {}) {
+export async function writePickedPdf(
+  { device },
+  pages,
+  { status = 'opened', name = 'manual.pdf' } = {},
+) {
   const path = `cache/${randomUUID()}.pdf`;
-  const script = { status, pages: pages.map((page) => (typeof page === 'string' ? { text: page } : page)) };
+  const script = {
+    status,
+    pages: pages.map((page) => (typeof page === 'string' ? { text: page } : page)),
+  };
   await device.fileStore.writeText(path, JSON.stringify(script));
   return { path, name, sizeBytes: await device.fileStore.getSizeBytes(path) };
 }

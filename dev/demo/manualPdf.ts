@@ -23,7 +23,12 @@ const CONTENT_WIDTH = PAGE_WIDTH - 2 * MARGIN;
 const LINE_HEIGHT = 24;
 const ROW_HEIGHT = 34;
 
-export function drawText(page: DrawnPage, text: string, [x, y]: [number, number], font = '/Regular 14') {
+export function drawText(
+  page: DrawnPage,
+  text: string,
+  [x, y]: [number, number],
+  font = '/Regular 14',
+) {
   page.operators.push(`BT ${font} Tf ${x} ${y} Td (${text.replace(/[\\()]/g, '\\$&')}) Tj ET`);
   page.lines.push(text);
 }
@@ -45,7 +50,12 @@ function drawPage(title: string, content: PageContent, pageNumber: number): Draw
     if (rowIndex % 2 === 0) page.operators.push(`0.92 0.94 0.97 rg ${background} 0 g`);
     cells.forEach((cell, columnIndex) => {
       const x = MARGIN + 10 + (content.table?.columnOffsets[columnIndex] ?? 0);
-      drawText(page, cell, [x, y], rowIndex === 0 || columnIndex === 0 ? '/Bold 13' : '/Regular 13');
+      drawText(
+        page,
+        cell,
+        [x, y],
+        rowIndex === 0 || columnIndex === 0 ? '/Bold 13' : '/Regular 13',
+      );
     });
   });
   content.draw?.(page);

@@ -1,4 +1,15 @@
-import { chooseFiles, expect, fillField, getControl, getText, launchApp, openTab, pressButton, pressText, test } from '../fixtures';
+import {
+  chooseFiles,
+  expect,
+  fillField,
+  getControl,
+  getText,
+  launchApp,
+  openTab,
+  pressButton,
+  pressText,
+  test,
+} from '../fixtures';
 import { createPagePhoto, createPdfFile } from '../libraryFiles';
 
 async function importFiles(page, source, files) {

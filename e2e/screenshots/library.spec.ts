@@ -1,4 +1,13 @@
-import { chooseFiles, fillField, getControl, getText, openTab, pressButton, pressText, test } from '../fixtures';
+import {
+  chooseFiles,
+  fillField,
+  getControl,
+  getText,
+  openTab,
+  pressButton,
+  pressText,
+  test,
+} from '../fixtures';
 import { createPagePhoto, createPdfFile } from '../libraryFiles';
 import { captureScreen, launchLocalizedApp, t } from './capture';
 
@@ -56,7 +65,11 @@ test('search and viewer', async ({ page }) => {
 
 test('photos and indexing', async ({ page }) => {
   const photos = [await createPagePhoto(page, 'Safety'), await createPagePhoto(page, 'Wiring')];
-  const longPdf = await createPdfFile(page, 'Rack_controller.pdf', Array(400).fill('Parameter list '.repeat(20)));
+  const longPdf = await createPdfFile(
+    page,
+    'Rack_controller.pdf',
+    Array(400).fill('Parameter list '.repeat(20)),
+  );
   await openLibrary(page);
   await importFiles(page, 'archive.source.library', photos);
   const title = 'Polaria BF-60 Speiseeismaschine Wartungs- und Schaltunterlagen';

@@ -2,7 +2,11 @@ import fc from 'fast-check';
 
 import { deleteManual } from '@/services/deleteManual';
 
-import { addIndexedManual, createLibraryContext, searchPageNumbers } from '../../test/libraryBuilders';
+import {
+  addIndexedManual,
+  createLibraryContext,
+  searchPageNumbers,
+} from '../../test/libraryBuilders';
 import { searchPages } from './manualSearch';
 
 let context;
@@ -35,9 +39,15 @@ test.each([
   ['CO₂', 'co2'],
   ['Größe', 'GROSSE', 'Gro\u0308ße'],
 ])('each spelling of %s finds every other', async (...spellings) => {
-  await addIndexedManual(context, spellings.map((spelling) => `Check the ${spelling}, then restart.`));
+  await addIndexedManual(
+    context,
+    spellings.map((spelling) => `Check the ${spelling}, then restart.`),
+  );
   for (const spelling of spellings) {
-    expect([spelling, (await searchPageNumbers(context, spelling)).length]).toEqual([spelling, spellings.length]);
+    expect([spelling, (await searchPageNumbers(context, spelling)).length]).toEqual([
+      spelling,
+      spellings.length,
+    ]);
   }
 });
 
@@ -75,7 +85,10 @@ test('a whole code ranks above longer codes that start with it', async () => {
 });
 
 test('a phrase ranks above its scattered words', async () => {
-  await addIndexedManual(context, ['High speed, low pressure', 'Reset the high pressure switch by hand']);
+  await addIndexedManual(context, [
+    'High speed, low pressure',
+    'Reset the high pressure switch by hand',
+  ]);
   expect(await searchPageNumbers(context, 'high pressure')).toEqual([2, 1]);
 });
 
@@ -96,14 +109,19 @@ test('a search within a manual leaves out the others', async () => {
 });
 
 test('paging gives every match once, across whole and partial matches', async () => {
-  const pageTexts = Array.from({ length: 70 }, (_, index) => (index % 2 ? 'fan' : 'fan fans'.slice(index % 4 ? 4 : 0)));
+  const pageTexts = Array.from(
+    { length: 70 },
+    (_, index) => ['fan', 'fans', 'fan fans'][index % 3],
+  );
   await addIndexedManual(context, pageTexts);
   const pageNumbers = [];
   for (let offset = 0; offset < 90; offset += 30) {
     const results = await searchPages(context.database, { query: 'fan' }, { offset, limit: 30 });
     pageNumbers.push(...results.map((result) => result.pageNumber));
   }
-  expect(pageNumbers.sort((first, second) => first - second)).toEqual(pageTexts.map((_, index) => index + 1));
+  expect(pageNumbers.sort((first, second) => first - second)).toEqual(
+    pageTexts.map((_, index) => index + 1),
+  );
 });
 
 test('the words of a deleted manual do not find the pages that reuse its ids', async () => {
@@ -119,7 +137,9 @@ test('results keep their pages after VACUUM', async () => {
   await deleteManual(context, deletedId);
   await context.database.executeScript('VACUUM');
   expect(await searchPageNumbers(context, 'receiver')).toEqual([2]);
-  expect(await context.database.queryRows('PRAGMA integrity_check')).toEqual([{ integrity_check: 'ok' }]);
+  expect(await context.database.queryRows('PRAGMA integrity_check')).toEqual([
+    { integrity_check: 'ok' },
+  ]);
 });
 
 test('FTS5 operators are ordinary words', async () => {
@@ -130,7 +150,10 @@ test('FTS5 operators are ordinary words', async () => {
 
 test('no query is an error', async () => {
   const manualId = await addIndexedManual(context, ['Fan\u0000motor \ud83d']);
-  const syntax = fc.constantFrom(...'" \' * : ^ ( ) { } - + , % \\ \u0000 \u0301 ½ ゛ OR AND NOT words a 1'.split(' '), ' ');
+  const syntax = fc.constantFrom(
+    ...'" \' * : ^ ( ) { } - + , % \\ \u0000 \u0301 ½ ゛ OR AND NOT words a 1'.split(' '),
+    ' ',
+  );
   const query = fc.oneof(fc.string({ unit: 'binary' }), fc.string({ unit: syntax }));
   await fc.assert(
     fc.asyncProperty(query, fc.constantFrom(manualId, undefined), async (text, scope) => {

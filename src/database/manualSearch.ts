@@ -7,7 +7,7 @@ import type { Page } from './records';
  * Ranking costs time for every match, so a term on more pages than this is ranked among the most
  * recently added ones. A search within one manual ranks every match.
  */
-const MAXIMUM_RANKED_PAGE_COUNT = 1000;
+const MAXIMUM_RANKED_PAGE_COUNTS = { manual_words: 1000, manual_trigrams: 400 };
 
 export interface PageSearch {
   query: string;
@@ -24,7 +24,7 @@ export interface PageResult {
 }
 
 interface IndexQuery {
-  index: 'manual_words' | 'manual_trigrams';
+  index: keyof typeof MAXIMUM_RANKED_PAGE_COUNTS;
   /** A term has only letters and digits, so none can end its quotes in this FTS5 expression. */
   expression: string;
 }
@@ -56,7 +56,10 @@ function buildIndexQueries(terms: string[]): IndexQuery[] {
   const distinctTerms = [...new Set(terms)];
   const separateQueries: IndexQuery[] = [
     { index: 'manual_words', expression: `"${distinctTerms.join('" AND "')}"` },
-    { index: 'manual_trigrams', expression: distinctTerms.map(buildTrigramExpression).join(' AND ') },
+    {
+      index: 'manual_trigrams',
+      expression: distinctTerms.map(buildTrigramExpression).join(' AND '),
+    },
   ];
   if (terms.length === 1) return separateQueries;
 
@@ -68,7 +71,7 @@ async function rankPageIds(session: Session, { index, expression }: IndexQuery, 
   // One statement inserts a manual's pages, so no other manual has an id in their range.
   const scope =
     manualId === undefined
-      ? { sql: `ORDER BY rowid DESC LIMIT ${MAXIMUM_RANKED_PAGE_COUNT}`, parameters: [] }
+      ? { sql: `ORDER BY rowid DESC LIMIT ${MAXIMUM_RANKED_PAGE_COUNTS[index]}`, parameters: [] }
       : {
           sql: `AND rowid >= (SELECT min(id) FROM manual_pages WHERE manual_id = ?)
                 AND rowid <= (SELECT max(id) FROM manual_pages WHERE manual_id = ?)`,

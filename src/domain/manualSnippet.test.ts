@@ -23,7 +23,9 @@ test.each([
 
 test('a long page is cut at word boundaries around the match', () => {
   const snippet = renderSnippet(`${FILLER}Crankcase heater. ${FILLER}`, 'heater');
-  expect(snippet).toMatch(/^…(Lorem|ipsum|dolor|sit|amet)\b.*\[heater\].*\b(Lorem|ipsum|dolor|sit|amet)…$/);
+  expect(snippet).toMatch(
+    /^…(Lorem|ipsum|dolor|sit|amet)\b.*\[heater\].*\b(Lorem|ipsum|dolor|sit|amet)…$/,
+  );
   expect(snippet.length).toBeLessThan(160);
 });
 

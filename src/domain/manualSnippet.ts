@@ -55,7 +55,8 @@ export function buildSnippet(text: string, terms: string[]): SnippetPart[] {
   const words = listWords(text);
   const matches = listMatches(text, words, terms);
   const earliestStart = findBestOffset(matches) - LEADING_CONTEXT_LENGTH;
-  const start = earliestStart > 0 ? (words.find((word) => word.start >= earliestStart)?.start ?? 0) : 0;
+  const start =
+    earliestStart > 0 ? (words.find((word) => word.start >= earliestStart)?.start ?? 0) : 0;
   const wordEnd = words.find((word) => word.end >= start + SNIPPET_LENGTH)?.end ?? text.length;
   const end = Math.min(wordEnd, start + 2 * SNIPPET_LENGTH);
 
@@ -64,7 +65,10 @@ export function buildSnippet(text: string, terms: string[]): SnippetPart[] {
   function appendPart(partEnd: number, isMatch: boolean) {
     if (partEnd <= offset) return;
     // Rows of dots lead to the page numbers in a table of contents.
-    const partText = text.slice(offset, partEnd).replace(/\s+/g, ' ').replace(/(?:\. ?){4,}/g, '… ');
+    const partText = text
+      .slice(offset, partEnd)
+      .replace(/\s+/g, ' ')
+      .replace(/(?:\. ?){4,}/g, '… ');
     parts.push({ text: partText, isMatch });
     offset = partEnd;
   }

@@ -1,4 +1,11 @@
-import { findManual, linkManual, listLinkedSystems, listManuals, listPageImagePaths, listSystemManuals } from '@/database/manuals';
+import {
+  findManual,
+  linkManual,
+  listLinkedSystems,
+  listManuals,
+  listPageImagePaths,
+  listSystemManuals,
+} from '@/database/manuals';
 import { deleteRecord } from '@/database/records';
 
 import { addPdfManual, addPhotoManual, createLibraryContext } from '../../test/libraryBuilders';
@@ -29,15 +36,20 @@ test.each([
   ['corrupt', { status: 'corrupt' }],
   ['tooManyPages', { pageCount: 5001 }],
   ['tooLarge', { sizeBytes: 1_000_000_001 }],
-])('a PDF is refused as %s and leaves nothing behind', async (cause, { status, pageCount = 1, sizeBytes = 1 }) => {
-  const pickedPdf = await writePickedPdf(context, Array(pageCount).fill(''), { status });
-  await expect(importPdfManual(context, 'Manual', { ...pickedPdf, sizeBytes })).rejects.toMatchObject({
-    translationKey: `library.errors.${cause}`,
-  });
-  await expectEmptyLibrary();
-  expect(await context.device.fileStore.exists(pickedPdf.path)).toBe(false);
-  expect(context.fakeState.openDocumentCount).toBe(0);
-});
+])(
+  'a PDF is refused as %s and leaves nothing behind',
+  async (cause, { status, pageCount = 1, sizeBytes = 1 }) => {
+    const pickedPdf = await writePickedPdf(context, Array(pageCount).fill(''), { status });
+    await expect(
+      importPdfManual(context, 'Manual', { ...pickedPdf, sizeBytes }),
+    ).rejects.toMatchObject({
+      translationKey: `library.errors.${cause}`,
+    });
+    await expectEmptyLibrary();
+    expect(await context.device.fileStore.exists(pickedPdf.path)).toBe(false);
+    expect(context.fakeState.openDocumentCount).toBe(0);
+  },
+);
 
 test('photos become pages in the given order', async () => {
   const texts = Array.from({ length: 12 }, (_, index) => `Photo ${index}`);
@@ -54,7 +66,10 @@ test('more than 200 photos are refused', async () => {
 
 test('a disk that fills up saves no page and keeps the photos for another attempt', async () => {
   const photoPaths = await writePickedPhotos(context, ['One', 'Two']);
-  jest.spyOn(context.device.fileStore, 'getFreeBytes').mockResolvedValueOnce(1e12).mockResolvedValueOnce(0);
+  jest
+    .spyOn(context.device.fileStore, 'getFreeBytes')
+    .mockResolvedValueOnce(1e12)
+    .mockResolvedValueOnce(0);
   await expect(importPhotoManual(context, { title: 'Manual', photoPaths })).rejects.toMatchObject({
     translationKey: 'common.errors.diskFull',
   });
@@ -64,7 +79,10 @@ test('a disk that fills up saves no page and keeps the photos for another attemp
 
 test('deleting a manual deletes its files and links', async () => {
   const systemId = await addSystem(context);
-  for (const manualId of [await addPdfManual(context, ['One']), await addPhotoManual(context, ['One', 'Two'])]) {
+  for (const manualId of [
+    await addPdfManual(context, ['One']),
+    await addPhotoManual(context, ['One', 'Two']),
+  ]) {
     await linkManual(context.database, manualId, systemId);
     await deleteManual(context, manualId);
   }

@@ -1,9 +1,20 @@
 import { waitFor } from '@testing-library/react-native';
 
-import { claimPendingPage, countPages, listFailedPageNumbers, MAXIMUM_ATTEMPT_COUNT, retryFailedPages } from '@/database/manualPages';
+import {
+  claimPendingPage,
+  countPages,
+  listFailedPageNumbers,
+  MAXIMUM_ATTEMPT_COUNT,
+  retryFailedPages,
+} from '@/database/manualPages';
 import { findManual } from '@/database/manuals';
 
-import { addPdfManual, addPhotoManual, createLibraryContext, searchPageNumbers } from '../../test/libraryBuilders';
+import {
+  addPdfManual,
+  addPhotoManual,
+  createLibraryContext,
+  searchPageNumbers,
+} from '../../test/libraryBuilders';
 import { UNREADABLE } from '../../test/libraryFakes';
 import { deleteManual } from './deleteManual';
 import { indexPendingPages, startManualIndexing } from './indexManuals';
@@ -28,7 +39,9 @@ function startIndexing() {
 }
 
 function waitUntilIndexed() {
-  return waitFor(async () => expect(await countPages(context.database, 'pending')).toBe(0), { timeout: 10_000 });
+  return waitFor(async () => expect(await countPages(context.database, 'pending')).toBe(0), {
+    timeout: 10_000,
+  });
 }
 
 function restoreSnapshot(path) {
@@ -65,7 +78,10 @@ test('a short page keeps its own text if recognition fails', async () => {
 test('a blank page is not a failure', async () => {
   const manualId = await addPdfManual(context, ['']);
   await indexAll();
-  expect(await findManual(context.database, manualId)).toMatchObject({ pendingPageCount: 0, failedPageCount: 0 });
+  expect(await findManual(context.database, manualId)).toMatchObject({
+    pendingPageCount: 0,
+    failedPageCount: 0,
+  });
 });
 
 test('a failed page does not stop the pages after it', async () => {
@@ -88,7 +104,10 @@ test('a retry indexes the failed page', async () => {
 test('indexing resumes at the page at which it was stopped', async () => {
   await addPhotoManual(context, ['Fan', 'Fan', 'Fan']);
   const controller = new AbortController();
-  await indexAll(async () => recognizeText.mock.calls.length === 1 && controller.abort(), controller.signal);
+  await indexAll(
+    async () => recognizeText.mock.calls.length === 1 && controller.abort(),
+    controller.signal,
+  );
   expect(await searchPageNumbers(context, 'fan')).toEqual([1]);
   await indexAll();
   expect(await searchPageNumbers(context, 'fan')).toEqual([1, 2, 3]);
@@ -107,7 +126,9 @@ test('a page that crashed the app at every attempt is not read again', async () 
 
 test('the database stays available while a page is read', async () => {
   await addPhotoManual(context, ['Fan']);
-  recognizeText.mockImplementation(async () => `pending${await countPages(context.database, 'pending')}`);
+  recognizeText.mockImplementation(
+    async () => `pending${await countPages(context.database, 'pending')}`,
+  );
   await indexAll();
   expect(await searchPageNumbers(context, 'pending1')).toEqual([1]);
 });

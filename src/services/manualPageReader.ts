@@ -36,7 +36,11 @@ export function createPageReader(device: DeviceAdapters): PageReader {
   async function recognizePdfPage(pdfDocument: PdfDocument, pageNumber: number) {
     const targetPath = `${CACHE_DIRECTORY}/${device.createId()}.jpg`;
     try {
-      await pdfDocument.renderPageImage({ pageNumber, longEdgePx: RECOGNITION_LONG_EDGE_PX, targetPath });
+      await pdfDocument.renderPageImage({
+        pageNumber,
+        longEdgePx: RECOGNITION_LONG_EDGE_PX,
+        targetPath,
+      });
       return await device.textRecognizer.recognizeText(targetPath);
     } finally {
       await device.fileStore.delete(targetPath);

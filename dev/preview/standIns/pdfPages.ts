@@ -25,7 +25,9 @@ function createDocument(pdf: PdfJs.PDFDocumentProxy, fileStore: FileStore): PdfD
     pageCount: pdf.numPages,
     async extractPageText(pageNumber) {
       const { items } = await (await pdf.getPage(pageNumber)).getTextContent();
-      return items.map((item) => ('str' in item ? item.str + (item.hasEOL ? '\n' : '') : '')).join('');
+      return items
+        .map((item) => ('str' in item ? item.str + (item.hasEOL ? '\n' : '') : ''))
+        .join('');
     },
     async renderPageImage({ pageNumber, longEdgePx, targetPath }) {
       const image = await renderPage(await pdf.getPage(pageNumber), longEdgePx);

@@ -17,7 +17,9 @@ import { useManualImport } from './useManualImport';
 export function LibraryScreen({ navigation }: ScreenProps<'Library'>) {
   const { t } = useTranslation();
   const [searchText, setSearchText] = useState('');
-  const manualsQuery = usePagedQuery(['manuals'], (session, page) => listManuals(session, '', page));
+  const manualsQuery = usePagedQuery(['manuals'], (session, page) =>
+    listManuals(session, '', page),
+  );
   const importAction = useManualImport();
   const hasManuals = Boolean(manualsQuery.data?.length);
   const isEmpty = manualsQuery.data?.length === 0;

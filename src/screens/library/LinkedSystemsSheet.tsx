@@ -54,7 +54,11 @@ export function LinkedSystemsSheet({ manualId, onClose }: { manualId: string; on
           </Stack>
         )}
       </QueryContent>
-      <Button label={t('library.systems.linkSystem')} icon="add" onPress={() => setIsPicking(true)} />
+      <Button
+        label={t('library.systems.linkSystem')}
+        icon="add"
+        onPress={() => setIsPicking(true)}
+      />
     </Sheet>
   );
 }

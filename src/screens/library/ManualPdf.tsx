@@ -28,6 +28,10 @@ export function ManualPdf({ path, ...viewerProps }: ManualPdfProps) {
     );
   }
   return (
-    <views.PdfViewer {...viewerProps} uri={fileStore.getUri(path)} onError={() => setHasFailed(true)} />
+    <views.PdfViewer
+      {...viewerProps}
+      uri={fileStore.getUri(path)}
+      onError={() => setHasFailed(true)}
+    />
   );
 }

@@ -39,7 +39,11 @@ export function ManualPicker({ onSelect, onClose }: ManualPickerProps) {
       query={query}
       renderRow={(manual) => <ManualRow manual={manual} onPress={() => onSelect(manual.id)} />}
       emptyState={
-        <EmptyState icon="book" title={t('library.empty.title')} message={t('library.empty.message')}>
+        <EmptyState
+          icon="book"
+          title={t('library.empty.title')}
+          message={t('library.empty.message')}
+        >
           <Button label={t('library.systems.openLibrary')} onPress={openLibrary} />
         </EmptyState>
       }

@@ -12,7 +12,8 @@ export function ManualScreen({ route }: ScreenProps<'Manual'>) {
   const { manualId, pageNumber } = route.params;
   const query = useDatabaseQuery(['manual', manualId], async (session) => {
     const manual = await findManual(session, manualId);
-    return manual && { manual, imagePaths: await listPageImagePaths(session, manualId) };
+    const imagePaths = manual?.pdfPath === null ? await listPageImagePaths(session, manualId) : [];
+    return manual && { manual, imagePaths };
   });
   return (
     <QueryScreen title={t('library.manual')} query={query}>

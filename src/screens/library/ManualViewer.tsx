@@ -80,10 +80,18 @@ export function ManualViewer({ manual, imagePaths, initialPageNumber }: ManualVi
           />
         )}
         {imagePath !== undefined && (
-          <ZoomableImage key={imagePath} path={imagePath} label={t('library.page', { pageNumber })} />
+          <ZoomableImage
+            key={imagePath}
+            path={imagePath}
+            label={t('library.page', { pageNumber })}
+          />
         )}
         {manual.failedPageCount > 0 && (
-          <FailedPageNotice manualId={manual.id} pageNumber={pageNumber} isFloating={manual.pdfPath !== null} />
+          <FailedPageNotice
+            manualId={manual.id}
+            pageNumber={pageNumber}
+            isFloating={manual.pdfPath !== null}
+          />
         )}
       </View>
       {openSheet === 'search' && (

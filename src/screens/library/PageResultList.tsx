@@ -24,7 +24,10 @@ export function PageResultList({ search, otherResults, onSelect }: PageResultLis
   const { t } = useTranslation();
   // Each result carries its query, because the previous results stay while the next ones load.
   const resultsQuery = usePagedQuery(['manualPages', search], async (session, page) =>
-    (await searchPages(session, search, page)).map((result) => ({ ...result, query: search.query })),
+    (await searchPages(session, search, page)).map((result) => ({
+      ...result,
+      query: search.query,
+    })),
   );
   const { data: pageCounts = { pending: 0, failed: 0 } } = useDatabaseQuery(
     ['unsearchablePages', search.manualId],
@@ -40,7 +43,10 @@ export function PageResultList({ search, otherResults, onSelect }: PageResultLis
   const header = (
     <Stack gap="md">
       {isPendingNoticeShown && (
-        <Notice icon="hourglass" message={t('library.search.pending', { count: pageCounts.pending })} />
+        <Notice
+          icon="hourglass"
+          message={t('library.search.pending', { count: pageCounts.pending })}
+        />
       )}
       {isFailedNoticeShown && (
         <Notice tone="warning" message={t('library.search.failed', { count: pageCounts.failed })} />
@@ -51,6 +57,8 @@ export function PageResultList({ search, otherResults, onSelect }: PageResultLis
   );
   return (
     <PagedList
+      // New results start at the top, where the best ones are.
+      key={resultsQuery.data?.[0]?.query}
       query={resultsQuery}
       header={isPendingNoticeShown || isFailedNoticeShown || otherResults ? header : undefined}
       renderRow={(result) => (

@@ -44,7 +44,9 @@ export function SystemManualsCard({ systemId }: { systemId: string }) {
           ) : (
             <ListCard
               title={t('library.title')}
-              action={<IconButton icon="add" label={linkLabel} variant="plain" onPress={openPicker} />}
+              action={
+                <IconButton icon="add" label={linkLabel} variant="plain" onPress={openPicker} />
+              }
             >
               {manuals.map((manual) => (
                 <UnlinkableRow

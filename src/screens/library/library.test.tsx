@@ -1,8 +1,19 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
-import { addIndexedManual, addPhotoManual, createLibraryContext } from '../../../test/libraryBuilders';
+import {
+  addIndexedManual,
+  addPhotoManual,
+  createLibraryContext,
+} from '../../../test/libraryBuilders';
 import { UNREADABLE, writePickedPdf, writePickedPhotos } from '../../../test/libraryFakes';
-import { fillField, flushPendingWork, openTab, pressButton, renderApp, restartApp } from '../../../test/renderApp';
+import {
+  fillField,
+  flushPendingWork,
+  openTab,
+  pressButton,
+  renderApp,
+  restartApp,
+} from '../../../test/renderApp';
 import { addSystem } from '../../../test/testContext';
 
 const SEARCH_LABEL = 'Word, fault code or part number';
@@ -30,7 +41,9 @@ async function launchManual(pageTexts = ['Index', 'Fan motor', 'Receiver']) {
 
 async function scriptPhotoPicker(pageTexts) {
   const paths = await writePickedPhotos(context, pageTexts);
-  jest.spyOn(context.device.photoPicker, 'pickPhotos').mockResolvedValueOnce({ status: 'picked', paths });
+  jest
+    .spyOn(context.device.photoPicker, 'pickPhotos')
+    .mockResolvedValueOnce({ status: 'picked', paths });
 }
 
 async function launchPhotoImport(pageTexts) {
@@ -142,6 +155,15 @@ test('the search finds a manual by its title', async () => {
   expect(screen.queryByText('Aerotherm AC-180')).toBeNull();
 });
 
+test('further title matches are one tap away', async () => {
+  for (const model of ['A', 'B', 'C'])
+    await addIndexedManual(context, ['Index'], `Nordfrost ${model}`);
+  await launchLibrary();
+  await fillField(SEARCH_LABEL, 'nordfrost');
+  await pressButton('More manuals');
+  expect(screen.getByText('Nordfrost C')).toBeOnTheScreen();
+});
+
 test('a result of the search within a manual turns to its page', async () => {
   await launchManual();
   await pressButton('Search this manual');
@@ -175,7 +197,9 @@ test('a manual reopens at the last page after a restart', async () => {
 
 test('the screen stays awake only while a manual is open', async () => {
   const release = jest.fn();
-  const keepScreenAwake = jest.spyOn(context.device.shell, 'keepScreenAwake').mockReturnValue(release);
+  const keepScreenAwake = jest
+    .spyOn(context.device.shell, 'keepScreenAwake')
+    .mockReturnValue(release);
   await launchManual();
   await waitFor(() => expect(keepScreenAwake).toHaveBeenCalledTimes(1));
   expect(release).not.toHaveBeenCalled();

@@ -23,7 +23,7 @@ export interface ChecklistTemplate extends ChecklistTemplateFields {
   source: 'builtIn' | 'edited' | 'custom';
 }
 
-const AIR_CONDITIONING_REFRIGERANTS = ['R-32', 'R-410A', 'R-454B', 'R-452B', 'R-407C'];
+const AIR_CONDITIONING_REFRIGERANTS = ['R-32', 'R-410A', 'R-454B', 'R-452B'];
 
 export function isBuiltInTemplateId(id: string): id is BuiltInTemplateId {
   return BUILT_IN_TEMPLATE_IDS.some((builtInId) => builtInId === id);

@@ -4,6 +4,7 @@ import type { Session } from '@/database/connection';
 import { insertJob, listOpenSystemJobs, updateOpenJob } from '@/database/jobs';
 import { getProfile } from '@/database/profile';
 import { completeJobReminders, insertReminder } from '@/database/reminders';
+import type { DeviceLocale } from '@/device/shell';
 import { toCalendarDate } from '@/domain/calendarDate';
 import type { LeakCheckResult } from '@/domain/job';
 import { calculateRecheckWindow } from '@/domain/jobClosing';
@@ -11,7 +12,6 @@ import { assessLeakCheck } from '@/domain/leakCheck';
 import type { System } from '@/domain/system';
 import { getTranslator } from '@/i18n';
 import { createFormats } from '@/i18n/formats';
-import type { DeviceLocale } from '@/device/shell';
 
 import { prepareJob } from './startJob';
 

@@ -7,7 +7,7 @@ import { Card } from '@/components/Card';
 import { ListCard } from '@/components/ListCard';
 import { ListRow } from '@/components/ListRow';
 import { Screen } from '@/components/Screen';
-import { JOB_PHOTO_KINDS, type JobSnapshot } from '@/domain/job';
+import type { JobSnapshot } from '@/domain/job';
 import { useShareDocument } from '@/hooks/useShareDocument';
 import { QuoteFaultsButton } from '@/screens/quotes/QuoteFaultsButton';
 import type { JobDetails } from '@/services/jobDetails';
@@ -17,7 +17,7 @@ import { ChecklistRecordCard } from './ChecklistRecordCard';
 import { ClosedJobSummaryCard } from './ClosedJobSummaryCard';
 import { LeakCheckRecordCard } from './LeakCheckRecordCard';
 import { MovementRow } from './MovementRow';
-import { PhotoGrid } from './PhotoGrid';
+import { PhotosRecordCard } from './PhotosRecordCard';
 import { ReadingsRecordCard } from './ReadingsRecordCard';
 import { RecheckNotice } from './RecheckNotice';
 import { SignatureRecordCard } from './SignatureRecordCard';
@@ -55,15 +55,7 @@ export function ClosedJobView({ details, snapshot }: ClosedJobViewProps) {
       <ChecklistRecordCard checklist={job.checklist} />
       {job.leakCheck && <LeakCheckRecordCard leakCheck={job.leakCheck} />}
       <ReadingsRecordCard readings={job.readings} />
-      {JOB_PHOTO_KINDS.map((kind) => {
-        const kindPhotos = photos.filter((photo) => photo.kind === kind);
-        if (kindPhotos.length === 0) return null;
-        return (
-          <Card key={kind} title={t(`jobs.photos.${kind}`)}>
-            <PhotoGrid photos={kindPhotos} />
-          </Card>
-        );
-      })}
+      {photos.length > 0 && <PhotosRecordCard photos={photos} />}
       {snapshot.parts.length > 0 && (
         <ListCard title={t('jobs.steps.parts')}>
           {snapshot.parts.map(({ name, code, qty }, index) => (

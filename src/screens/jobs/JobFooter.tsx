@@ -8,13 +8,12 @@ import { JOB_STEPS, type JobStep } from './StepBar';
 
 interface JobFooterProps {
   step: JobStep;
-  /** A visit's job needs no signature of its own, so it can close from any step. */
-  isInVisit: boolean;
+  closesFromAnyStep: boolean;
   onOpenStep(step: JobStep): void;
   close: Action<[]>;
 }
 
-export function JobFooter({ step, isInVisit, onOpenStep, close }: JobFooterProps) {
+export function JobFooter({ step, closesFromAnyStep, onOpenStep, close }: JobFooterProps) {
   const { t } = useTranslation();
   const nextStep = JOB_STEPS[JOB_STEPS.indexOf(step) + 1];
   const closeLabel = t('jobs.close.button');
@@ -22,7 +21,7 @@ export function JobFooter({ step, isInVisit, onOpenStep, close }: JobFooterProps
   if (!nextStep) return <Button label={closeLabel} icon="checkmark-done" onPress={close.run} />;
   const openNextStep = () => onOpenStep(nextStep);
   const stepName = t(`jobs.steps.${nextStep}`);
-  if (!isInVisit) {
+  if (!closesFromAnyStep) {
     const label = t('jobs.nextStep', { step: stepName });
     return <Button label={label} trailingIcon="arrow-forward" onPress={openNextStep} />;
   }

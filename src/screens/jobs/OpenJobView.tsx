@@ -71,6 +71,8 @@ export function OpenJobView({ details }: { details: JobDetails }) {
     await confirmAndCloseJob();
   });
 
+  // A visit's job needs no signature of its own, and a blocked job has passed the last step.
+  const closesFromAnyStep = visit !== null || blockedCloseCount > 0;
   const stepProps = { details, draft, onChange: changeDraft };
   const shownBlocker = blockedCloseCount > 0 && step === 'checklist' ? blocker : null;
   return (
@@ -100,7 +102,12 @@ export function OpenJobView({ details }: { details: JobDetails }) {
             </Notice>
           )}
           {shownBlocker && <Notice tone="danger" message={t(`jobs.blockers.${shownBlocker}`)} />}
-          <JobFooter step={step} isInVisit={visit !== null} onOpenStep={openStep} close={close} />
+          <JobFooter
+            step={step}
+            closesFromAnyStep={closesFromAnyStep}
+            onOpenStep={openStep}
+            close={close}
+          />
         </>
       }
     >

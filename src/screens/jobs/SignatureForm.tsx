@@ -67,7 +67,7 @@ export function SignatureForm({ customerName, signerName, saveLabel, onSave }: S
         />
       }
     >
-      <Stack grow gap="md" style={styles.body}>
+      <Stack grow gap="lg" style={styles.body}>
         <FormTextField
           control={control}
           name="signerName"
@@ -75,9 +75,7 @@ export function SignatureForm({ customerName, signerName, saveLabel, onSave }: S
           autoCapitalize="words"
           returnKeyType="done"
         />
-        <AppText variant="caption" color="textSecondary">
-          {t('jobs.signature.statement')}
-        </AppText>
+        <AppText>{t('jobs.signature.statement')}</AppText>
         <View style={styles.pad}>
           <SignaturePad ref={padRef} onStrokeEnd={() => setHasInk(true)} />
           <View style={styles.baseline} />
@@ -90,7 +88,10 @@ export function SignatureForm({ customerName, signerName, saveLabel, onSave }: S
 const useStyles = createStyles(({ colors }) => ({
   body: { padding: spacing.lg },
   pad: {
-    flex: 1,
+    // The report prints the whole pad, so a tall one would shrink the signature.
+    width: '100%',
+    aspectRatio: 1.2,
+    flexShrink: 1,
     overflow: 'hidden',
     borderRadius: radius.card,
     borderWidth: 1,
@@ -101,7 +102,7 @@ const useStyles = createStyles(({ colors }) => ({
     position: 'absolute',
     left: spacing.xl,
     right: spacing.xl,
-    bottom: '35%',
+    bottom: '28%',
     height: 1,
     opacity: 0.3,
     pointerEvents: 'none',

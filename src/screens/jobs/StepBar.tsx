@@ -61,7 +61,8 @@ const useStyles = createStyles(({ colors }) => ({
     flexGrow: 1,
     justifyContent: 'center',
     gap: 2,
-    minWidth: sizes.touchTarget,
+    // Equal widths where the labels fit, and at least 48 dp on a 320 dp screen.
+    minWidth: '17%',
     minHeight: sizes.touchTarget,
   },
   trackRow: { gap: 2, minHeight: 16 },

@@ -2,12 +2,14 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/Button';
+import { Stack } from '@/components/Stack';
 import { listOpenVisits } from '@/database/visits';
 import { MINIMUM_VISIT_SYSTEM_COUNT } from '@/domain/visit';
 import { useAction } from '@/hooks/useAction';
 import { useDatabaseQuery } from '@/hooks/useDatabaseQuery';
 import { useServiceContext } from '@/hooks/useServiceContext';
 import { startVisit } from '@/services/visits';
+import { spacing } from '@/theme';
 
 interface VisitButtonProps {
   customerId: string;
@@ -28,11 +30,13 @@ export function VisitButton({ customerId, dueSystemIds }: VisitButtonProps) {
   const systemCount = new Set(dueSystemIds).size;
   if (!isOpen && systemCount < MINIMUM_VISIT_SYSTEM_COUNT) return null;
   return (
-    <Button
-      label={isOpen ? t('visits.resume') : t('visits.start', { count: systemCount })}
-      icon={isOpen ? 'play' : 'business'}
-      variant="secondary"
-      onPress={open.run}
-    />
+    <Stack style={{ paddingTop: spacing.xs, paddingBottom: spacing.md }}>
+      <Button
+        label={isOpen ? t('visits.resume') : t('visits.start', { count: systemCount })}
+        icon={isOpen ? 'play' : 'business'}
+        variant="secondary"
+        onPress={open.run}
+      />
+    </Stack>
   );
 }

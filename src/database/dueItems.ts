@@ -3,7 +3,6 @@ import type { DueGroup, DueItem, DueScope } from '@/domain/dueItem';
 import { getLastUpcomingDate } from '@/domain/plan';
 
 import type { Session } from './connection';
-import { CUSTOMER_COLUMNS } from './customers';
 import type { Page } from './records';
 
 export type DueFilter = 'all' | 'overdue' | 'dueToday';
@@ -20,38 +19,39 @@ const MINIMUM_DATE = '0000-01-01';
 
 /**
  * The plans' own dates, the statutory dates that precede a manual service, and the rechecks, as
- * the table `due_items`. It takes the six values of `buildParameters`. Joining `systems` also
- * reloads a screen when a system edit moves a date.
+ * the table `due_dates`. It takes the six values of `buildParameters`. `kind` is NULL for a plan's
+ * own date, which keeps those rows within their index.
  */
-const WITH_DUE_ITEMS = `
+const WITH_DUE_DATES = `
   WITH due_dates AS (
-    SELECT id AS plan_id, NULL AS job_id, system_id, next_due AS due_date, NULL AS earliest_date,
-      CASE
-        WHEN mode = 'fgas' THEN 'leakCheck'
-        WHEN ?5 AND leak_check_due BETWEEN next_due AND max(next_due, ?3) THEN 'serviceAndLeakCheck'
-        ELSE 'service'
-      END AS kind
+    SELECT system_id, next_due AS due_date, NULL AS kind, NULL AS job_id, NULL AS earliest_date
     FROM plans WHERE ?4 AND active = 1 AND next_due BETWEEN ?1 AND ?2
     UNION ALL
-    SELECT id, NULL, system_id, leak_check_due, NULL, 'leakCheck'
+    SELECT system_id, leak_check_due, 'leakCheck', NULL, NULL
     FROM plans INDEXED BY early_leak_checks_by_due_date
     WHERE ?4 AND ?5 AND active = 1 AND leak_check_due < next_due
       AND leak_check_due BETWEEN ?1 AND ?2
     UNION ALL
-    SELECT NULL, id, system_id, scheduled_for, earliest_date, 'leakRecheck'
+    SELECT system_id, scheduled_for, 'leakRecheck', id, earliest_date
     FROM jobs
     WHERE ?5 AND status IN ('planned', 'inProgress') AND earliest_date IS NOT NULL
       AND scheduled_for >= ?1 AND iif(?6, earliest_date, scheduled_for) <= ?2
-  ),
-  due_items AS (
-    SELECT due_dates.*, customer_id, label, refrigerant_code, sort_key
-    FROM due_dates CROSS JOIN systems ON systems.id = system_id
   )`;
 
+const JOIN_ITEM_DETAILS = `
+  CROSS JOIN systems ON systems.id = due_dates.system_id
+  LEFT JOIN plans ON plans.system_id = due_dates.system_id AND job_id IS NULL`;
+
 const DUE_ITEM_JSON = `json_object(
-  'id', coalesce(job_id, plan_id) || kind, 'kind', kind, 'dueDate', due_date,
-  'earliestDate', earliest_date, 'planId', plan_id, 'jobId', job_id, 'systemId', system_id,
-  'systemLabel', label, 'refrigerantCode', refrigerant_code)`;
+  'id', coalesce(job_id, plans.id) || due_date,
+  'kind', CASE
+    WHEN kind IS NOT NULL THEN kind
+    WHEN mode = 'fgas' THEN 'leakCheck'
+    WHEN ?5 AND leak_check_due BETWEEN due_date AND max(due_date, ?3) THEN 'serviceAndLeakCheck'
+    ELSE 'service'
+  END,
+  'dueDate', due_date, 'earliestDate', earliest_date, 'planId', plans.id, 'jobId', job_id,
+  'systemId', systems.id, 'systemLabel', label, 'refrigerantCode', refrigerant_code)`;
 
 function buildParameters(scope: DueScope, range: DueRange) {
   const { firstDate, lastDate, includesOpenWindows = false } = range;
@@ -81,24 +81,32 @@ export async function listDueGroups(
   filter: DueFilter,
   { limit, offset }: Page,
 ): Promise<DueGroup[]> {
-  const rows = await session.queryRows<Omit<DueGroup, 'items'> & { items: string }>(
-    `${WITH_DUE_ITEMS},
+  // One JSON column costs the driver far less than a column for each field.
+  const rows = await session.queryRows<{ groupJson: string }>(
+    `${WITH_DUE_DATES},
+     due_items AS MATERIALIZED (
+       SELECT due_dates.*, customer_id FROM due_dates CROSS JOIN systems ON systems.id = system_id
+     ),
      page AS (
        SELECT customer_id, min(due_date) AS first_due_date FROM due_items
        GROUP BY customer_id
        ORDER BY first_due_date, (SELECT sort_key FROM customers WHERE id = customer_id), customer_id
        LIMIT ?7 OFFSET ?8
      )
-     SELECT ${CUSTOMER_COLUMNS}, first_due_date AS firstDueDate, items
-     FROM (
-       SELECT customer_id, min(due_date) AS first_due_date,
-         json_group_array(${DUE_ITEM_JSON} ORDER BY due_date, sort_key, system_id) AS items
-       FROM due_items WHERE customer_id IN (SELECT customer_id FROM page) GROUP BY customer_id
-     ) CROSS JOIN customers ON customers.id = customer_id
-     ORDER BY first_due_date, customers.sort_key, customer_id`,
+     SELECT json_object(
+       'id', customers.id, 'name', name, 'address', address, 'openingHours', opening_hours,
+       'accessNotes', access_notes, 'phone', iif(phone = '', contact_phone, phone),
+       'firstDueDate', first_due_date,
+       'items', json((
+         SELECT json_group_array(${DUE_ITEM_JSON} ORDER BY due_date, systems.sort_key)
+         FROM due_items AS due_dates ${JOIN_ITEM_DETAILS}
+         WHERE due_dates.customer_id = page.customer_id))
+     ) AS groupJson
+     FROM page CROSS JOIN customers ON customers.id = page.customer_id
+     ORDER BY first_due_date, customers.sort_key, customers.id`,
     [...buildParameters(scope, getFilterRange(filter, scope.today)), limit, offset],
   );
-  return rows.map((row) => ({ ...row, items: JSON.parse(row.items) as DueItem[] }));
+  return rows.map((row) => JSON.parse(row.groupJson) as DueGroup);
 }
 
 export async function listDayDueItems(
@@ -108,10 +116,11 @@ export async function listDayDueItems(
   { limit, offset }: Page,
 ): Promise<(DueItem & { customerName: string })[]> {
   const rows = await session.queryRows<{ item: string; customerName: string }>(
-    `${WITH_DUE_ITEMS}
+    `${WITH_DUE_DATES}
      SELECT ${DUE_ITEM_JSON} AS item, customers.name AS customerName
-     FROM due_items CROSS JOIN customers ON customers.id = customer_id
-     ORDER BY customers.sort_key, due_items.sort_key, system_id LIMIT ?7 OFFSET ?8`,
+     FROM due_dates ${JOIN_ITEM_DETAILS}
+     CROSS JOIN customers ON customers.id = customer_id
+     ORDER BY customers.sort_key, systems.sort_key, systems.id LIMIT ?7 OFFSET ?8`,
     [...buildParameters(scope, { firstDate: date, lastDate: date }), limit, offset],
   );
   return rows.map(({ item, customerName }) => ({ ...(JSON.parse(item) as DueItem), customerName }));
@@ -124,8 +133,10 @@ export function countDueItemsByDate(
   lastDate: CalendarDate,
   firstDate: CalendarDate = MINIMUM_DATE,
 ): Promise<{ date: CalendarDate; count: number }[]> {
+  // Naming `systems` reloads the counts when a system edit moves a date through its trigger.
   return session.queryRows(
-    `${WITH_DUE_ITEMS} SELECT due_date AS date, count(*) AS count FROM due_items GROUP BY due_date`,
+    `${WITH_DUE_DATES} SELECT due_date AS date, count(*) AS count
+     FROM due_dates CROSS JOIN systems ON systems.id = system_id GROUP BY due_date`,
     buildParameters(scope, { firstDate, lastDate }),
   );
 }

@@ -80,15 +80,20 @@ export async function findReminder(session: Session, id: string): Promise<Remind
   return reminder ?? null;
 }
 
-/** The open reminders and, so that a mistaken tap can be undone, those completed `today`. */
+/**
+ * The open reminders and, so that a mistaken tap can be undone, those ticked `today`. One that
+ * ended with its job has nothing to undo.
+ */
 export function listCurrentReminders(
   session: Session,
   today: CalendarDate,
   page: Page,
 ): Promise<Reminder[]> {
+  const isTickedToday = `done = 1 AND reminders.updated_at >= ? AND NOT EXISTS (
+    SELECT 1 FROM jobs WHERE jobs.id = job_id AND status IN ('done', 'cancelled'))`;
   return queryReminders(
     session,
-    `(done = 0 OR (done = 1 AND reminders.updated_at >= ?)) AND ${IS_VISIBLE}`,
+    `(done = 0 OR (${isTickedToday})) AND ${IS_VISIBLE}`,
     [toStartInstant(today)],
     page,
   );

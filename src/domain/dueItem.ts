@@ -17,7 +17,12 @@ export interface DueItem {
   refrigerantCode: string;
 }
 
-export interface DueGroup extends Customer {
+export interface DueGroup extends Pick<
+  Customer,
+  'id' | 'name' | 'address' | 'openingHours' | 'accessNotes'
+> {
+  /** The business's number, or else the on-site contact's. */
+  phone: string;
   firstDueDate: CalendarDate;
   /** Earliest first. */
   items: DueItem[];

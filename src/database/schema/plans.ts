@@ -22,8 +22,8 @@ CREATE TABLE plans (${RECORD_COLUMNS},
     END) VIRTUAL,
   next_due TEXT AS (iif(mode = 'fgas', leak_check_due, next_service_date)) VIRTUAL
 ) STRICT;
-CREATE INDEX active_plans_by_due_date ON plans (next_due) WHERE active = 1;
-CREATE INDEX early_leak_checks_by_due_date ON plans (leak_check_due)
+CREATE INDEX active_plans_by_due_date ON plans (next_due, system_id) WHERE active = 1;
+CREATE INDEX early_leak_checks_by_due_date ON plans (leak_check_due, system_id)
   WHERE active = 1 AND leak_check_due < next_due;
 
 CREATE TRIGGER plans_follow_statutory_interval

@@ -54,10 +54,10 @@ export function DayCell({ date, counts = {}, isToday, isSelected, onPress }: Day
 }
 
 const useStyles = createStyles(({ colors }) => ({
-  cell: { flex: 1, minHeight: sizes.touchTarget, alignItems: 'center', gap: 2, paddingVertical: 2 },
+  cell: { flex: 1, minHeight: sizes.touchTarget, alignItems: 'center', gap: 1, paddingBottom: 8 },
   day: {
     minWidth: 34,
-    minHeight: 34,
+    minHeight: 30,
     alignItems: 'center',
     justifyContent: 'center',
     borderRadius: radius.small,

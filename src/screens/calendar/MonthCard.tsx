@@ -25,6 +25,9 @@ const MINIMUM_SWIPE_DISTANCE = 48;
 /** Below this window width, the card takes the screen's margins to keep the days wide enough. */
 const NARROW_WINDOW_WIDTH = 380;
 
+const CARD_STYLE = { gap: spacing.sm, padding: spacing.xs, paddingBottom: spacing.lg };
+const NARROW_CARD_STYLE = { marginHorizontal: -spacing.md, padding: 0 };
+
 interface MonthCardProps {
   /** Its month is the one shown. */
   selectedDate: CalendarDate;
@@ -47,7 +50,6 @@ export function MonthCard({ selectedDate, today, markers = {}, onSelectDate }: M
   }
 
   const swipe = Gesture.Pan()
-    .withTestId('month-swipe')
     .runOnJS(true)
     .activeOffsetX([-SWIPE_SLOP, SWIPE_SLOP])
     .failOffsetY([-SWIPE_SLOP, SWIPE_SLOP])
@@ -58,7 +60,7 @@ export function MonthCard({ selectedDate, today, markers = {}, onSelectDate }: M
     });
 
   return (
-    <Card style={[styles.card, isNarrow && styles.narrowCard]}>
+    <Card style={[CARD_STYLE, isNarrow && NARROW_CARD_STYLE]}>
       <Row>
         <IconButton
           variant="plain"
@@ -124,8 +126,6 @@ export function MonthCard({ selectedDate, today, markers = {}, onSelectDate }: M
 }
 
 const styles = StyleSheet.create({
-  card: { gap: spacing.sm, paddingTop: spacing.xs, paddingHorizontal: spacing.xs },
-  narrowCard: { marginHorizontal: -spacing.md, paddingHorizontal: 0 },
   week: { flexDirection: 'row' },
   column: { flex: 1 },
 });

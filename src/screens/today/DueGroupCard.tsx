@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useRecyclingState } from '@shopify/flash-list';
 import { Fragment } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/AppText';
 import { Button } from '@/components/Button';
@@ -10,6 +10,7 @@ import { Card } from '@/components/Card';
 import { ContactButtons } from '@/components/ContactButtons';
 import { Divider } from '@/components/Divider';
 import { Row } from '@/components/Row';
+import { Stack } from '@/components/Stack';
 import { Touchable } from '@/components/Touchable';
 import type { CalendarDate } from '@/domain/calendarDate';
 import type { DueGroup } from '@/domain/dueItem';
@@ -21,7 +22,7 @@ import { DueItemRow } from './DueItemRow';
 const COLLAPSED_ROW_COUNT = 3;
 
 export function DueGroupCard({ group, today }: { group: DueGroup; today: CalendarDate }) {
-  const { id, name, address, openingHours, accessNotes, items } = group;
+  const { id, name, address, phone, openingHours, accessNotes, items } = group;
   const { t } = useTranslation();
   const navigation = useNavigation();
   const [isExpanded, setIsExpanded] = useRecyclingState(false, [id]);
@@ -33,7 +34,7 @@ export function DueGroupCard({ group, today }: { group: DueGroup; today: Calenda
   const details = [address, openingHours && t('today.openingHours', { openingHours }), accessNotes];
 
   return (
-    <Card style={styles.card}>
+    <Card style={{ gap: 0, paddingBottom: spacing.xs }}>
       <Row style={styles.header}>
         <Touchable
           onPress={() => navigation.navigate('Customer', { customerId: id })}
@@ -46,7 +47,7 @@ export function DueGroupCard({ group, today }: { group: DueGroup; today: Calenda
             </AppText>
           ))}
         </Touchable>
-        <ContactButtons name={name} phone={group.phone || group.contactPhone} address={address} />
+        <ContactButtons name={name} phone={phone} address={address} />
       </Row>
       {visibleItems.map((item) => (
         <Fragment key={item.id}>
@@ -65,13 +66,16 @@ export function DueGroupCard({ group, today }: { group: DueGroup; today: Calenda
           />
         </>
       )}
-      <VisitButton customerId={id} dueSystemIds={[...dueSystemIds]} />
+      {/* The empty child pads the card under the button, and takes no room without one. */}
+      <Stack gap="md">
+        <VisitButton customerId={id} dueSystemIds={[...dueSystemIds]} />
+        <View />
+      </Stack>
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
-  card: { gap: 0, paddingBottom: spacing.xs },
   header: { paddingBottom: spacing.md },
   customer: { flex: 1, minHeight: sizes.touchTarget, justifyContent: 'center', gap: 1 },
 });

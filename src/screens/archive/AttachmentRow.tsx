@@ -31,10 +31,14 @@ export function AttachmentRow({ attachment }: { attachment: Attachment }) {
   return (
     <ListRow
       title={title}
-      subtitle={`${t(`archive.category.${category}`)} · ${date}`}
+      subtitle={t(`archive.category.${category}`)}
       leading={kind === 'photo' ? <Thumbnail path={path} size={THUMBNAIL_SIZE} /> : pdfTile}
       onPress={() => navigation.navigate('FileViewer', { path, kind, title, attachmentId })}
-    />
+    >
+      <AppText variant="caption" color="textSecondary">
+        {date}
+      </AppText>
+    </ListRow>
   );
 }
 

@@ -7,6 +7,7 @@ import { addPhotoAttachment, listStoredPaths, writePickedFile } from '../../test
 import { addClosedJob } from '../../test/jobBuilders';
 import { addPart } from '../../test/partBuilders';
 import { addPlan, addReminder } from '../../test/planningBuilders';
+import { addQuote } from '../../test/quoteBuilders';
 import { addCustomer, addSystem, createTestContext } from '../../test/testContext';
 import { deleteCustomer } from './deleteCustomer';
 import { deleteSystem } from './deleteSystem';
@@ -40,6 +41,7 @@ async function addServicedSystem(customerId) {
 async function addServicedCustomer() {
   const customerId = await addCustomer(context);
   await addPhotoAttachment(context, { ownerType: 'customer', ownerId: customerId });
+  await addQuote(context, { customerId, lines: [{}] });
   await addServicedSystem(customerId);
   return { customerId, systemId: await addServicedSystem(customerId) };
 }
@@ -71,7 +73,7 @@ test('the counts of a customer cover all its systems and no other customer', asy
     systems: 2,
     plans: 2,
     jobs: 6,
-    quotes: 0,
+    quotes: 1,
     files: 7,
     fgasRecords: 4,
   });

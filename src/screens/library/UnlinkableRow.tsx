@@ -18,7 +18,7 @@ export function UnlinkableRow({ name, onUnlink, children }: UnlinkableRowProps) 
     <Row gap="xs">
       <Stack grow>{children}</Stack>
       <IconButton
-        icon="close-circle-outline"
+        icon="unlink-outline"
         label={t('library.systems.unlink', { name })}
         variant="plain"
         color="textSecondary"

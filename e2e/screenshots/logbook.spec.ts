@@ -1,8 +1,7 @@
-import { getControl, openTab, pressText, test } from '../fixtures';
+import { getControl, openTab, pressButton, pressText, test } from '../fixtures';
 import { captureScreen, launchLocalizedApp, t } from './capture';
 
-async function openLogbook(page, customerName, systemLabel, options = {}) {
-  await launchLocalizedApp(page, options);
+async function openLogbook(page, customerName, systemLabel) {
   await openTab(page, t('common.tabs.Customers'));
   await pressText(page, customerName);
   await pressText(page, systemLabel);
@@ -14,6 +13,7 @@ function openTrends(page) {
 }
 
 test('logbook with records', async ({ page }) => {
+  await launchLocalizedApp(page);
   await openLogbook(page, 'Macelleria Conti', 'Cold room');
   await captureScreen(page, 'logbook-records');
   await openTrends(page);
@@ -21,11 +21,23 @@ test('logbook with records', async ({ page }) => {
 });
 
 test('logbook on the free tier', async ({ page }) => {
-  await openLogbook(page, 'Hotel Belvedere', 'Roof chiller', { tier: 'free' });
+  await launchLocalizedApp(page, { tier: 'free' });
+  await openLogbook(page, 'Hotel Belvedere', 'Roof chiller');
   await captureScreen(page, 'logbook-free');
 });
 
+test('logbook without a certificate number', async ({ page }) => {
+  await launchLocalizedApp(page);
+  await openTab(page, t('common.tabs.More'));
+  await pressText(page, 'Frigo Service Emilia');
+  await page.getByRole('textbox').and(page.locator('[value="FG-000123"]')).fill('');
+  await pressButton(page, t('common.save'));
+  await openLogbook(page, 'Macelleria Conti', 'Cold room');
+  await captureScreen(page, 'logbook-no-certificate');
+});
+
 test('empty logbook', async ({ page }) => {
+  await launchLocalizedApp(page);
   await openLogbook(page, 'Gelateria Nuvola', 'Batch freezer');
   await captureScreen(page, 'logbook-empty');
   await openTrends(page);

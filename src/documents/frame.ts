@@ -21,8 +21,12 @@ export interface DocumentFrame extends TitleBlock {
   body: HtmlContent;
 }
 
-function renderLetterhead({ business, logoPath }: DocumentFrame, { t }: DocumentLocale): Html {
+function renderLetterhead(
+  { business, logoPath }: DocumentFrame,
+  { t }: DocumentLocale,
+): HtmlContent {
   const { businessName, address, phone, email, taxNumber } = business;
+  if (![logoPath, businessName, address, phone, email, taxNumber].some(Boolean)) return null;
   const name = html`<p class="business-name">${businessName}</p>`;
   const details = [
     address.replace(/,?\s*\n\s*/g, ', '),

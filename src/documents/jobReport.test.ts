@@ -64,6 +64,14 @@ test('leaves out the sections that a job has no content for', async () => {
   );
 });
 
+test('has no letterhead until the business profile is filled in', async () => {
+  const context = await createTestContext({ isPro: true });
+  const jobId = await addClosedJob(context, await addSystem(context));
+  expect(await printHtml(context, createJobReportLoader(jobId))).not.toContain(
+    'class="letterhead"',
+  );
+});
+
 test('field case 7: 6.0 K of superheat prints as 10.8 °F in imperial units', async () => {
   expect(await printReportText(FULL_JOB, UNIT_PRESETS.imperial)).toContain('Superheat 10.8 °F');
 });

@@ -1,5 +1,6 @@
 import { REFRIGERANT_ORIGINS } from '@/domain/job';
 import { calculateAddedTonnes, type RefrigerantTotal } from '@/domain/logbook';
+import { describeAddedOrigin } from '@/i18n/logbookTexts';
 
 import { buildCsv } from './csv';
 import type { DocumentLocale } from './printableDocument';
@@ -18,12 +19,7 @@ export function buildRefrigerantTotalsCsv(
   const { mass } = formats;
   const massLabels = [
     t('jobs.direction.added'),
-    ...REFRIGERANT_ORIGINS.map((origin) =>
-      t('documents.labelledValue', {
-        label: t('jobs.direction.added'),
-        value: t(`jobs.origin.${origin}`),
-      }),
-    ),
+    ...REFRIGERANT_ORIGINS.map((origin) => describeAddedOrigin(origin, t)),
     t('jobs.direction.recovered'),
   ];
   const header = [

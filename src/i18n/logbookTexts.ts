@@ -1,5 +1,5 @@
 /** The wording of F-gas records, shared by the logbook's screen and its PDF. */
-import type { LeakCheckRecord, RefrigerantMovement } from '@/domain/job';
+import type { LeakCheckRecord, RefrigerantMovement, RefrigerantOrigin } from '@/domain/job';
 import type { LogbookEntry, LogbookSummary } from '@/domain/logbook';
 
 import type { Formats } from './formats';
@@ -48,6 +48,13 @@ export function describeMovementDetails(
   ]
     .filter(Boolean)
     .join(' · ');
+}
+
+export function describeAddedOrigin(origin: RefrigerantOrigin, t: Translate): string {
+  return t('documents.labelledValue', {
+    label: t('jobs.direction.added'),
+    value: t(`jobs.origin.${origin}`),
+  });
 }
 
 export function describeCertificate(

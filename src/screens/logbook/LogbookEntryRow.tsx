@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
 import { AppText } from '@/components/AppText';
+import { Badge } from '@/components/Badge';
 import { Icon } from '@/components/Icon';
 import { Row } from '@/components/Row';
 import { Stack } from '@/components/Stack';
@@ -45,11 +46,9 @@ export function LogbookEntryRow({ entry }: { entry: LogbookEntry }) {
       details: describeMovementDetails(movement, t),
     })),
   ].filter((record) => record !== null);
-  const caption = [
-    t(`jobs.kind.${entry.kind}`),
-    entry.technicianName,
-    describeCertificate(entry, t),
-  ];
+  const technician = [entry.technicianName, describeCertificate(entry, t)]
+    .filter(Boolean)
+    .join(' · ');
 
   return (
     <Touchable
@@ -57,11 +56,16 @@ export function LogbookEntryRow({ entry }: { entry: LogbookEntry }) {
       style={{ gap: spacing.sm, paddingVertical: spacing.md }}
     >
       <Row>
-        <Stack grow>
-          <AppText variant="cardTitle">{formats.formatDate(entry.doneDate)}</AppText>
-          <AppText variant="caption" color="textSecondary">
-            {caption.filter(Boolean).join(' · ')}
-          </AppText>
+        <Stack grow gap="xs">
+          <Row wrap gap="sm">
+            <AppText variant="cardTitle">{formats.formatDate(entry.doneDate)}</AppText>
+            <Badge label={t(`jobs.kind.${entry.kind}`)} />
+          </Row>
+          {technician !== '' && (
+            <AppText variant="caption" color="textSecondary">
+              {technician}
+            </AppText>
+          )}
         </Stack>
         <Icon name="chevron-forward" size={18} color="textSecondary" />
       </Row>

@@ -4,12 +4,12 @@ import { AppText } from '@/components/AppText';
 import { Card } from '@/components/Card';
 import { Columns } from '@/components/Columns';
 import { Divider } from '@/components/Divider';
-import { LabeledValue } from '@/components/LabeledValue';
 import { Reading } from '@/components/Reading';
+import { Row } from '@/components/Row';
 import { Stack } from '@/components/Stack';
 import { REFRIGERANT_ORIGINS } from '@/domain/job';
 import { calculateAddedTonnes, type RefrigerantTotal } from '@/domain/logbook';
-import { formatTonnes } from '@/i18n/logbookTexts';
+import { describeAddedOrigin, formatTonnes } from '@/i18n/logbookTexts';
 import { useFormats } from '@/stores/profileStore';
 
 export function RefrigerantTotalCard({ total }: { total: RefrigerantTotal }) {
@@ -17,7 +17,15 @@ export function RefrigerantTotalCard({ total }: { total: RefrigerantTotal }) {
   const formats = useFormats();
   const { mass } = formats;
   const tonnes = calculateAddedTonnes(total);
-  const usedOrigins = REFRIGERANT_ORIGINS.filter((origin) => total[`${origin}Kg`] > 0);
+  const details = REFRIGERANT_ORIGINS.filter((origin) => total[`${origin}Kg`] > 0).map(
+    (origin) => ({
+      label: describeAddedOrigin(origin, t),
+      value: mass.format(total[`${origin}Kg`]),
+    }),
+  );
+  if (tonnes)
+    details.push({ label: t('logbook.totals.addedTonnes'), value: formatTonnes(tonnes, formats) });
+
   return (
     <Card title={total.refrigerantCode}>
       <Columns minimumWidth={120}>
@@ -30,26 +38,15 @@ export function RefrigerantTotalCard({ total }: { total: RefrigerantTotal }) {
           </Stack>
         ))}
       </Columns>
-      {total.addedKg > 0 && (
-        <>
-          <Divider />
-          <Columns minimumWidth={120}>
-            {usedOrigins.map((origin) => (
-              <LabeledValue
-                key={origin}
-                label={t(`jobs.origin.${origin}`)}
-                value={mass.format(total[`${origin}Kg`])}
-              />
-            ))}
-            {tonnes !== null && (
-              <LabeledValue
-                label={t('logbook.totals.addedTonnes')}
-                value={formatTonnes(tonnes, formats)}
-              />
-            )}
-          </Columns>
-        </>
-      )}
+      {details.length > 0 && <Divider />}
+      {details.map(({ label, value }) => (
+        <Row key={label}>
+          <Stack grow>
+            <AppText color="textSecondary">{label}</AppText>
+          </Stack>
+          <AppText variant="bodyStrong">{value}</AppText>
+        </Row>
+      ))}
     </Card>
   );
 }

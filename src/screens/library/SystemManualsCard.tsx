@@ -2,18 +2,14 @@ import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { IconButton } from '@/components/IconButton';
-import { ListCard } from '@/components/ListCard';
-import { ListRow } from '@/components/ListRow';
-import { QueryContent } from '@/components/QueryContent';
 import { linkManual, listSystemManuals, unlinkManual } from '@/database/manuals';
 import { useAction } from '@/hooks/useAction';
 import { useDatabaseQuery } from '@/hooks/useDatabaseQuery';
 import { useServiceContext } from '@/hooks/useServiceContext';
 
+import { LinksCard } from '../parts/LinksCard';
 import { ManualPicker } from './ManualPicker';
 import { ManualRow } from './ManualRow';
-import { UnlinkableRow } from './UnlinkableRow';
 
 export function SystemManualsCard({ systemId }: { systemId: string }) {
   const { t } = useTranslation();
@@ -25,46 +21,25 @@ export function SystemManualsCard({ systemId }: { systemId: string }) {
   );
   const linkAction = useAction((manualId: string) => linkManual(database, manualId, systemId));
   const unlinkAction = useAction((manualId: string) => unlinkManual(database, manualId, systemId));
-  const linkLabel = t('library.systems.linkManual');
-  const openPicker = () => setIsPicking(true);
 
   return (
     <>
-      <QueryContent query={query}>
-        {(manuals) =>
-          manuals.length === 0 ? (
-            <ListCard>
-              <ListRow
-                title={linkLabel}
-                subtitle={t('library.systems.noManuals')}
-                icon="book"
-                onPress={openPicker}
-              />
-            </ListCard>
-          ) : (
-            <ListCard
-              title={t('library.title')}
-              action={
-                <IconButton icon="add" label={linkLabel} variant="plain" onPress={openPicker} />
-              }
-            >
-              {manuals.map((manual) => (
-                <UnlinkableRow
-                  key={manual.id}
-                  name={manual.title}
-                  onUnlink={() => unlinkAction.run(manual.id)}
-                >
-                  <ManualRow
-                    manual={manual}
-                    hasChevron={false}
-                    onPress={() => navigation.navigate('Manual', { manualId: manual.id })}
-                  />
-                </UnlinkableRow>
-              ))}
-            </ListCard>
-          )
-        }
-      </QueryContent>
+      <LinksCard
+        title={t('library.title')}
+        emptyMessage={t('library.systems.noManuals')}
+        linkLabel={t('library.systems.linkManual')}
+        query={query}
+        getName={(manual) => manual.title}
+        renderRow={(manual) => (
+          <ManualRow
+            manual={manual}
+            hasChevron={false}
+            onPress={() => navigation.navigate('Manual', { manualId: manual.id })}
+          />
+        )}
+        onLink={() => setIsPicking(true)}
+        onUnlink={(manual) => unlinkAction.run(manual.id)}
+      />
       {isPicking && (
         <ManualPicker
           onSelect={(manualId) => {

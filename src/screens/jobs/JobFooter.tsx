@@ -1,7 +1,8 @@
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/Button';
-import { Columns } from '@/components/Columns';
+import { Row } from '@/components/Row';
+import { Stack } from '@/components/Stack';
 import type { Action } from '@/hooks/useAction';
 
 import { JOB_STEPS, type JobStep } from './StepBar';
@@ -26,9 +27,16 @@ export function JobFooter({ step, closesFromAnyStep, onOpenStep, close }: JobFoo
     return <Button label={label} trailingIcon="arrow-forward" onPress={openNextStep} />;
   }
   return (
-    <Columns minimumWidth={130}>
-      <Button label={closeLabel} onPress={close.run} />
-      <Button label={stepName} trailingIcon="arrow-forward" onPress={openNextStep} />
-    </Columns>
+    <Row gap="sm">
+      <Stack grow>
+        <Button label={closeLabel} onPress={close.run} />
+      </Stack>
+      <Button
+        label={stepName}
+        variant="secondary"
+        trailingIcon="arrow-forward"
+        onPress={openNextStep}
+      />
+    </Row>
   );
 }

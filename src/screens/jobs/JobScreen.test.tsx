@@ -273,3 +273,39 @@ test('the fourth customer opens the paywall from New job', async () => {
   await pressButton('Add customer');
   expect(await screen.findByRole('button', { name: /Restore/ })).toBeOnTheScreen();
 });
+
+test('New job returns from the editors with the added customer and system', async () => {
+  await seedJob();
+  await renderApp(context);
+  await openCustomer();
+  await pressButton('New job');
+  await pressButton('Add system');
+  await fillField('Name', 'Ice machine');
+  await pressButton(/^Save/);
+  expect(await screen.findByRole('button', { name: 'System: Ice machine' })).toBeOnTheScreen();
+
+  await pressButton('Add customer');
+  await fillField('Name', 'Hotel Belvedere');
+  await pressButton(/^Save/);
+  await screen.findByText('New system');
+  await fillField('Name', 'Roof chiller');
+  await pressButton(/^Save/);
+  await pressButton('Start job');
+  expect(await screen.findByRole('heading', { name: 'Roof chiller' })).toBeOnTheScreen();
+});
+
+test('a due service is signed and closed in nine taps besides its checklist', async () => {
+  context = await createTestContext({ isPro: true });
+  customerId = await addCustomer(context, { contactName: 'Shop manager' });
+  await addPlan(context, await addSystem(context, { customerId, chargeKg: 1 }));
+  await renderApp(context);
+
+  await pressButton(/Cold room/);
+  await pressButton('Tick all remaining');
+  for (const step of ['Readings', 'Photos', 'Parts', 'Sign']) await pressButton(`Next: ${step}`);
+  await pressButton('Collect signature');
+  fireEvent(await screen.findByTestId('signature-pad'), 'draw');
+  for (const label of ['Save signature', 'Confirm close', 'Close job']) await pressButton(label);
+  expect(await screen.findByText('Next due')).toBeOnTheScreen();
+  expect(screen.getByText('Shop manager')).toBeOnTheScreen();
+});

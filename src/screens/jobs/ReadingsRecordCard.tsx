@@ -7,9 +7,8 @@ import { LabeledValue } from '@/components/LabeledValue';
 import { Stack } from '@/components/Stack';
 import type { JobReadings } from '@/domain/job';
 import { hasAnyReading } from '@/domain/jobReadings';
+import { createReadingMeasures, type ReadingName } from '@/i18n/readingFormats';
 import { useFormats } from '@/stores/profileStore';
-
-import { createReadingMeasures, type ReadingName } from './readingMeasures';
 
 /** Anything above this is shown as 0.0. */
 const LARGEST_SHOWN_NEGATIVE = -0.05;

@@ -11,10 +11,10 @@ import { SaturationResult } from '@/components/SaturationResult';
 import { deriveReadings } from '@/domain/jobReadings';
 import { findRefrigerant } from '@/domain/refrigerants/catalog';
 import { calculateAtmosphericPressureBar } from '@/domain/units';
+import { createReadingMeasures, type ReadingName } from '@/i18n/readingFormats';
 import type { JobDetails } from '@/services/jobDetails';
 import { useFormats } from '@/stores/profileStore';
 
-import { createReadingMeasures, type ReadingName } from './readingMeasures';
 import type { DraftProps } from './useJobDraft';
 
 const SIDES = [

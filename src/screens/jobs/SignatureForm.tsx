@@ -90,7 +90,7 @@ const useStyles = createStyles(({ colors }) => ({
   pad: {
     // The report prints the whole pad, so a tall one would shrink the signature.
     width: '100%',
-    aspectRatio: 1.2,
+    aspectRatio: 1,
     flexShrink: 1,
     overflow: 'hidden',
     borderRadius: radius.card,

@@ -131,7 +131,7 @@ export async function unlinkJobFromVisit(session: Session, jobId: string): Promi
   await session.runStatement('UPDATE visit_entries SET job_id = NULL WHERE job_id = ?', [jobId]);
 }
 
-/** A job that was started for the entry stays open, outside the visit. */
+/** A job that was started for the entry leaves the visit. */
 export function markEntrySkipped(session: Session, id: string, skipReason: string): Promise<void> {
   return updateRecord(session, 'visit_entries', id, { jobId: null, skipReason });
 }

@@ -4,6 +4,7 @@ import { listJobPhotos } from '@/database/jobPhotos';
 import { findJob, findLastReadings, listOpenSystemJobs } from '@/database/jobs';
 import { listRefrigerantMovements } from '@/database/refrigerantMovements';
 import { findJobVisit } from '@/database/visits';
+import { hasAnyReading } from '@/domain/jobReadings';
 
 import { checkRequiresLeakCheck } from './closeJob';
 import { getCustomer, getSystem } from './jobSnapshot';
@@ -28,4 +29,16 @@ export async function loadJobDetails(session: Session, jobId: string) {
     visit: await findJobVisit(session, jobId),
     recheck: openJobs.find(({ earliestDate }) => earliestDate !== null) ?? null,
   };
+}
+
+/** Whether nothing has been entered since the job started. */
+export function isJobBlank({ job, photos, movements, partCount }: JobDetails): boolean {
+  return (
+    job.checklist.every(({ status, faultNote }) => status === 'pending' && faultNote === '') &&
+    !hasAnyReading(job.readings) &&
+    job.leakCheck === null &&
+    job.notes === '' &&
+    job.signaturePath === null &&
+    photos.length + movements.length + partCount === 0
+  );
 }

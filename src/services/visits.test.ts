@@ -78,6 +78,12 @@ test('opening a skipped entry resumes its job', async () => {
   expect(await listStatuses()).toEqual(['inProgress', 'skipped']);
 });
 
+test('skipping cancels a job in which nothing was entered', async () => {
+  const jobId = await openVisitEntry(context, visitId, (await loadVisit()).entries[0].id);
+  await skipRemainingEntries();
+  expect((await findJob(context.database, jobId)).status).toBe('cancelled');
+});
+
 test('cancelling a job makes its entry pending again', async () => {
   await cancelJob(context, await addAnsweredJob(context, systemIds[0]));
   expect(await listStatuses()).toEqual(['pending', 'pending']);

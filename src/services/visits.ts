@@ -1,5 +1,5 @@
 import type { Session } from '@/database/connection';
-import { listOpenSystemJobs } from '@/database/jobs';
+import { listOpenSystemJobs, updateOpenJob } from '@/database/jobs';
 import { allocateDocumentNumber } from '@/database/numberSequences';
 import { assertPro } from '@/database/profile';
 import {
@@ -14,6 +14,7 @@ import {
 import { toCalendarDate } from '@/domain/calendarDate';
 import { canFinishVisit, listRemainingEntries, type Visit } from '@/domain/visit';
 
+import { isJobBlank, loadJobDetails } from './jobDetails';
 import { createSignatureFile, type Signature } from './jobFiles';
 import { captureParties } from './jobSnapshot';
 import type { ServiceContext } from './serviceContext';
@@ -59,6 +60,12 @@ export function openVisitEntry(
   });
 }
 
+/** Closing one system starts the next one's job, which must not stay open if it is then skipped. */
+async function cancelJobIfBlank(session: Session, jobId: string) {
+  const details = await loadJobDetails(session, jobId);
+  if (details && isJobBlank(details)) await updateOpenJob(session, jobId, { status: 'cancelled' });
+}
+
 /** The systems stay due. An entry whose job is closed is left as it is. */
 export function skipVisitEntries(
   { database }: ServiceContext,
@@ -67,8 +74,11 @@ export function skipVisitEntries(
   reason: string,
 ): Promise<void> {
   return database.runTransaction(async (session) => {
-    for (const { id } of listRemainingEntries((await getOpenVisit(session, visitId)).entries)) {
-      if (entryIds.includes(id)) await markEntrySkipped(session, id, reason);
+    const { entries } = await getOpenVisit(session, visitId);
+    for (const { id, jobId } of listRemainingEntries(entries)) {
+      if (!entryIds.includes(id)) continue;
+      await markEntrySkipped(session, id, reason);
+      if (jobId) await cancelJobIfBlank(session, jobId);
     }
   });
 }

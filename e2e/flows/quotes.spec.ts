@@ -26,7 +26,7 @@ test('a new quote is priced, shared as a PDF and marked as sent', async ({ page,
   await pressButton(page, 'Refrigerant');
   await page.getByRole('dialog').getByText('R-404A', { exact: true }).click();
   await fillField(page, 'Quantity', '1,5');
-  await getControl(page, 'textbox', 'Price per kg').pressSequentially('80.05');
+  await fillField(page, 'Price per kg', '80.05');
   await pressButton(page, 'Stock part');
   await pressText(page, 'Filter drier 3/8″');
   // The hourly rate of 45, the call-out fee of 50 and the 22% tax come from the demo quotes.

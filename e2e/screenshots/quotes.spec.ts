@@ -53,6 +53,7 @@ test('accepted quote', async ({ page }) => {
 
 test('free tier', async ({ page }) => {
   await openQuotes(page, { tier: 'free' });
+  await captureScreen(page, 'quotes-list-read-only');
   await pressText(page, 'Night blinds');
   await captureScreen(page, 'quotes-read-only');
 });

@@ -3,12 +3,12 @@ import { addJobPart } from '@/database/jobParts';
 import { getJob } from '@/database/jobs';
 import { assertPro, getProfile } from '@/database/profile';
 import { findQuoteBySourceJob, getQuote, updateQuote } from '@/database/quotes';
+import type { DocumentLocale } from '@/documents/printableDocument';
 import { hasFault } from '@/domain/checklist';
 import type { JobKind } from '@/domain/job';
 import { createQuoteLine, type Quote } from '@/domain/quote';
 import { MAXIMUM_NOTE_LENGTH } from '@/domain/textLimits';
 import { describeLineQty } from '@/i18n/quoteTexts';
-import type { DocumentLocale } from '@/documents/printableDocument';
 
 import { insertDraftQuote } from './editQuote';
 import { getSystem } from './jobSnapshot';

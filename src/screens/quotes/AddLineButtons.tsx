@@ -2,9 +2,9 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
 
-import { Button } from '@/components/Button';
-import { Columns } from '@/components/Columns';
+import { Chip } from '@/components/Chip';
 import { RefrigerantPicker } from '@/components/RefrigerantPicker';
+import { Row } from '@/components/Row';
 import { findLastLabourRate } from '@/database/quoteLines';
 import type { Part } from '@/domain/part';
 import {
@@ -71,17 +71,16 @@ export function AddLineButtons({ editor, system }: AddLineButtonsProps) {
 
   return (
     <>
-      <Columns>
+      <Row wrap gap="sm" style={{ rowGap: 0 }}>
         {LINE_KINDS.map((kind) => (
-          <Button
+          <Chip
             key={kind}
             label={t(`quotes.kind.${kind}`)}
             icon="add"
-            variant="secondary"
             onPress={() => addLine.run(kind)}
           />
         ))}
-      </Columns>
+      </Row>
       {picker === 'refrigerant' && (
         <RefrigerantPicker
           selectedCode={system?.refrigerantCode ?? null}

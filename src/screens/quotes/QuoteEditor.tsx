@@ -24,8 +24,8 @@ export function QuoteEditor({ details }: { details: QuoteDetails }) {
   const { draft, changeDraft } = editor;
   return (
     <Screen
-      title={t('quotes.numberedTitle', { number: draft.number })}
-      subtitle={details.customer.name}
+      title={t('quotes.quote')}
+      subtitle={`${draft.number} · ${details.customer.name}`}
       actions={<QuoteMenuButton quote={draft} editor={editor} onShare={share.run} />}
       footer={<QuoteFooter details={details} editor={editor} onShare={share.run} />}
     >

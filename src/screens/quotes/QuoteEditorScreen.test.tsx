@@ -45,8 +45,12 @@ async function addRefrigerant(qty, price) {
   await fillField('Price per kg', price);
 }
 
-async function expectTotal(amount) {
-  expect(await screen.findByLabelText(`Total: ${amount}`)).toBeOnTheScreen();
+async function expectTotal(amount, label = 'Total') {
+  expect(await screen.findByLabelText(`${label}: ${amount}`)).toBeOnTheScreen();
+}
+
+async function expectRow(name, text) {
+  expect(await screen.findByRole('button', { name })).toHaveTextContent(text);
 }
 
 async function expectText(text) {
@@ -71,7 +75,7 @@ test('field case 13: the editor, the PDF and the list agree on 146.50', async ()
   await addRefrigerant('1,5', '80.05');
   await fillField('Tax rate', '22');
   await pressButton('Done');
-  expect(screen.getByRole('button', { name: /R-404A.*€120\.08/ })).toBeOnTheScreen();
+  await expectRow(/R-404A/, /€120\.08/);
   await expectText('€26.42');
   await expectTotal('€146.50');
 
@@ -81,7 +85,7 @@ test('field case 13: the editor, the PDF and the list agree on 146.50', async ()
     /1\.5 kg €80\.05 €120\.08 .* Tax 22% €26\.42 Total €146\.50/,
   );
   await pressButton('Back');
-  expect(await screen.findByRole('button', { name: /€146\.50.*Sent/ })).toBeOnTheScreen();
+  await expectRow(/€146\.50/, /Sent/);
 });
 
 test('edits survive a termination with a line still open', async () => {
@@ -93,7 +97,7 @@ test('edits survive a termination with a line still open', async () => {
   await restartApp(context);
   await openQuoteList();
   await pressButton(/Macelleria Conti/);
-  expect(await screen.findByRole('button', { name: /Door gasket.*€35\.00/ })).toBeOnTheScreen();
+  await expectRow(/Door gasket/, /€35\.00/);
   expect(screen.getByLabelText('Notes')).toHaveDisplayValue('Net 30');
 });
 
@@ -130,7 +134,7 @@ test('a stock price is used only in its own currency', async () => {
     await pressButton(name);
   }
   await expectText('Enter this part’s price in EUR.');
-  await expectTotal('€14.50');
+  await expectTotal('€14.50', 'Total so far');
 });
 
 test('a currency change asks first, and new prices are needed before sharing', async () => {
@@ -138,7 +142,7 @@ test('a currency change asks first, and new prices are needed before sharing', a
   await pressButton(/EUR$/);
   await pressButton(/GBP/);
   await pressButton(/Enter new prices/);
-  await expectTotal('£0.00');
+  await expectTotal('£0.00', 'Total so far');
   await pressButton('Share PDF');
   await expectText(/Every line needs a description and a price/);
 });
@@ -158,14 +162,14 @@ test('duplicating opens the copy', async () => {
   await openQuote({ status: 'rejected', lines: [{}] });
   await pressButton('More actions');
   await pressButton(/Duplicate quote/);
-  await expectText(/^Quote \d{4}-0002$/);
+  await expectText(/^\d{4}-0002 · Macelleria Conti$/);
   await expectTotal('€10.00');
 });
 
 test('an accepted quote starts a job with its parts', async () => {
   await addSystem(context, { customerId });
   await openQuote({ lines: [{ kind: 'part', partId: await addPart(context) }] });
-  await pressButton(/Draft.*Change/);
+  await pressButton('Change');
   await pressButton(/Accepted/);
   await pressButton('Start job');
   await pressButton(/Cold room/);
@@ -182,7 +186,7 @@ test('a job’s fault notes start a quote', async () => {
   for (const name of [/Macelleria Conti/, /Cold room/, /Jan 2027/, 'Quote for the fault']) {
     await pressButton(name);
   }
-  expect(await screen.findByRole('button', { name: /Torn.*Needs a price/ })).toBeOnTheScreen();
+  await expectRow(/Torn/, /Needs a price/);
 });
 
 test('a quote in the free tier is readable and has no fields', async () => {

@@ -24,7 +24,8 @@ export function QuoteFooter({ details, editor, onShare }: QuoteFooterProps) {
   const { t } = useTranslation();
   const { formatMoney } = useFormats();
   const { draft, saveError } = editor;
-  const label = t('quotes.totals.total');
+  const hasUnpricedLine = draft.lines.some(({ unitPrice }) => unitPrice === null);
+  const label = t(hasUnpricedLine ? 'quotes.totals.partial' : 'quotes.totals.total');
   const total = formatMoney(calculateQuoteTotals(draft).total, draft.currency);
   return (
     <>

@@ -10,8 +10,6 @@ import { sizes } from '@/theme';
 import { QuoteNumberField } from './QuoteNumberField';
 import type { QuoteEditorState } from './useQuoteEditor';
 
-const MINIMUM_FIELD_WIDTH = 110;
-
 interface QuoteLineFieldsProps {
   line: QuoteLine;
   editor: QuoteEditorState;
@@ -47,7 +45,7 @@ export function QuoteLineFields({ line, editor, onChange }: QuoteLineFieldsProps
           }
         />
       )}
-      <Columns minimumWidth={MINIMUM_FIELD_WIDTH}>
+      <Columns>
         {kind === 'labour' && (
           <QuoteNumberField
             label={t('quotes.line.workers')}
@@ -61,7 +59,7 @@ export function QuoteLineFields({ line, editor, onChange }: QuoteLineFieldsProps
         {kind === 'labour' && (
           <QuoteNumberField
             label={t('quotes.line.hours')}
-            unit={t('quotes.unitSymbol.hour')}
+            unit={t('quotes.unit.hour')}
             value={line.hours}
             schema={schemas.qty}
             registerInvalidField={registerInvalidField}
@@ -71,7 +69,7 @@ export function QuoteLineFields({ line, editor, onChange }: QuoteLineFieldsProps
         {kind !== 'labour' && unit !== 'lump' && (
           <QuoteNumberField
             label={t('documents.quantity')}
-            unit={t(`quotes.unitSymbol.${unit}`)}
+            unit={t(`quotes.unit.${unit}`)}
             value={line.qty}
             schema={schemas.qty}
             registerInvalidField={registerInvalidField}

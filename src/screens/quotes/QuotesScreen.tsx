@@ -84,7 +84,7 @@ export function QuotesScreen({ route, navigation }: ScreenProps<'Quotes'>) {
       }
       footer={
         <Button
-          label={t('quotes.add')}
+          label={t(isPro || hasQuotes ? 'quotes.add' : 'quotes.locked.unlock')}
           icon={isPro ? 'add' : 'lock-closed'}
           onPress={() => addQuote.run(customerId)}
         />

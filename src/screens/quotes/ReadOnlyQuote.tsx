@@ -33,8 +33,8 @@ export function ReadOnlyQuote({ details }: { details: QuoteDetails }) {
 
   return (
     <Screen
-      title={t('quotes.numberedTitle', { number: quote.number })}
-      subtitle={customer.name}
+      title={t('quotes.quote')}
+      subtitle={`${quote.number} · ${customer.name}`}
       actions={
         <QuoteMenuButton quote={quote} onShare={() => share.run(createQuoteLoader(quote.id))} />
       }

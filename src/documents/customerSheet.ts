@@ -3,7 +3,7 @@ import type { Customer } from '@/domain/customer';
 import { assessLeakCheck } from '@/domain/leakCheck';
 import type { Profile } from '@/domain/profile';
 import type { System } from '@/domain/system';
-import { formatTonnes } from '@/i18n/logbookTexts';
+import { formatRuleQuantity } from '@/i18n/leakCheckText';
 
 import { type Panel, renderDetail, renderNote, renderSummary, renderTextSection } from './blocks';
 import { buildDocument } from './frame';
@@ -48,7 +48,7 @@ function renderSystems(
   const tonnages = systems.map((system) => assessLeakCheck(system).co2EquivalentTonnes);
   const formatAmounts = (chargeKg: number | null, tonnes: number | null) => [
     chargeKg === null ? UNKNOWN_VALUE : formats.mass.format(chargeKg),
-    tonnes === null ? UNKNOWN_VALUE : formatTonnes(tonnes, formats),
+    tonnes === null ? UNKNOWN_VALUE : formatRuleQuantity('hfcTonnes', tonnes, formats),
   ];
   const rows = systems.map((system, index) => {
     const { label, serial, warrantyUntil, refrigerantCode, chargeKg } = system;

@@ -2,7 +2,7 @@ import type { CustomerFields } from '@/domain/customer';
 import { assessLeakCheck } from '@/domain/leakCheck';
 import type { BusinessDetails } from '@/domain/profile';
 import type { SystemFields } from '@/domain/system';
-import { formatTonnes } from '@/i18n/logbookTexts';
+import { formatRuleQuantity } from '@/i18n/leakCheckText';
 
 import { joinDetails, type Panel } from './blocks';
 import type { DocumentLocale } from './printableDocument';
@@ -42,7 +42,7 @@ export function buildSystemPanel(system: SystemFields, { t, formats }: DocumentL
       },
       {
         label: t('documents.system.co2Equivalent'),
-        value: tonnes === null ? null : formatTonnes(tonnes, formats),
+        value: tonnes === null ? null : formatRuleQuantity('hfcTonnes', tonnes, formats),
       },
     ],
   };

@@ -5,11 +5,6 @@ import type { LogbookEntry, LogbookSummary } from '@/domain/logbook';
 import type { Formats } from './formats';
 import type { Translate } from './index';
 
-export function formatTonnes(tonnes: number, formats: Formats): string {
-  const fractionDigits = tonnes > 0 && tonnes < 1 ? 3 : 1;
-  return `${formats.formatQuantity(tonnes, fractionDigits)}\u00a0t`;
-}
-
 /** The method, location and repair, each `null` or empty if it was not recorded. */
 export function listLeakCheckFacts({ method, location, repair }: LeakCheckRecord, t: Translate) {
   return [

@@ -9,7 +9,8 @@ import { Row } from '@/components/Row';
 import { Stack } from '@/components/Stack';
 import { REFRIGERANT_ORIGINS } from '@/domain/job';
 import { calculateAddedTonnes, type RefrigerantTotal } from '@/domain/logbook';
-import { describeAddedOrigin, formatTonnes } from '@/i18n/logbookTexts';
+import { formatRuleQuantity } from '@/i18n/leakCheckText';
+import { describeAddedOrigin } from '@/i18n/logbookTexts';
 import { useFormats } from '@/stores/profileStore';
 
 export function RefrigerantTotalCard({ total }: { total: RefrigerantTotal }) {
@@ -24,7 +25,10 @@ export function RefrigerantTotalCard({ total }: { total: RefrigerantTotal }) {
     }),
   );
   if (tonnes)
-    details.push({ label: t('logbook.totals.addedTonnes'), value: formatTonnes(tonnes, formats) });
+    details.push({
+      label: t('logbook.totals.addedTonnes'),
+      value: formatRuleQuantity('hfcTonnes', tonnes, formats),
+    });
 
   return (
     <Card title={total.refrigerantCode}>

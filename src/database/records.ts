@@ -45,8 +45,9 @@ export function buildPlaceholders(count: number): string {
 
 /** A condition that `column`, filled by `buildSearchText`, holds every term of `query`. */
 export function buildSearchCondition(column: string, query: string) {
-  const parameters = splitSearchTerms(query);
-  const sql = parameters.map(() => `instr(${column}, ?) > 0`).join(' AND ') || 'TRUE';
+  // GLOB is faster than instr(), and a term has only letters and digits, so no wildcard.
+  const parameters = splitSearchTerms(query).map((term) => `*${term}*`);
+  const sql = parameters.map(() => `${column} GLOB ?`).join(' AND ') || 'TRUE';
   return { sql, parameters };
 }
 

@@ -34,54 +34,57 @@ export function TabButton({ name, isSelected, badgeCount, onPress }: TabButtonPr
   const icon = TAB_ICONS[name];
 
   return (
-    <Touchable
-      role="tab"
-      aria-label={label}
-      aria-selected={isSelected}
-      accessibilityHint={
-        badgeCount > 0 ? t('common.pendingCount', { count: badgeCount }) : undefined
-      }
-      onPress={onPress}
-      style={styles.tab}
-    >
-      <View style={styles.iconSlot}>
-        {name === 'Tools' ? (
-          <View style={styles.raisedRing}>
-            <LinearGradient
-              colors={[colors.headerEnd, colors.accent]}
-              start={{ x: 0, y: 0 }}
-              end={{ x: 1, y: 1 }}
-              style={styles.raisedButton}
-            >
-              <Icon name={icon} size={28} color="onHeader" />
-            </LinearGradient>
-          </View>
-        ) : (
-          <Icon name={isSelected ? icon : `${icon}-outline`} size={24} color={color} />
-        )}
-        {badgeCount > 0 && (
-          <View style={styles.badge}>
-            <AppText variant="badge" color="onPrimary" maxFontSizeMultiplier={1}>
-              {badgeCount > MAXIMUM_BADGE_COUNT ? `${MAXIMUM_BADGE_COUNT}+` : badgeCount}
-            </AppText>
-          </View>
-        )}
-      </View>
-      <AppText
-        variant="badge"
-        color={color}
-        numberOfLines={1}
-        adjustsFontSizeToFit
-        maxFontSizeMultiplier={1.2}
+    <View style={styles.slot}>
+      <Touchable
+        role="tab"
+        aria-label={label}
+        aria-selected={isSelected}
+        accessibilityHint={
+          badgeCount > 0 ? t('common.pendingCount', { count: badgeCount }) : undefined
+        }
+        onPress={onPress}
+        style={styles.tab}
       >
-        {label}
-      </AppText>
-    </Touchable>
+        <View style={styles.iconSlot}>
+          {name === 'Tools' ? (
+            <View style={styles.raisedRing}>
+              <LinearGradient
+                colors={[colors.headerEnd, colors.accent]}
+                start={{ x: 0, y: 0 }}
+                end={{ x: 1, y: 1 }}
+                style={styles.raisedButton}
+              >
+                <Icon name={icon} size={28} color="onHeader" />
+              </LinearGradient>
+            </View>
+          ) : (
+            <Icon name={isSelected ? icon : `${icon}-outline`} size={24} color={color} />
+          )}
+        </View>
+        <AppText
+          variant="badge"
+          color={color}
+          numberOfLines={1}
+          adjustsFontSizeToFit
+          maxFontSizeMultiplier={1.2}
+        >
+          {label}
+        </AppText>
+      </Touchable>
+      {badgeCount > 0 && (
+        <View aria-hidden style={styles.badge}>
+          <AppText variant="badge" color="onPrimary" maxFontSizeMultiplier={1}>
+            {badgeCount > MAXIMUM_BADGE_COUNT ? `${MAXIMUM_BADGE_COUNT}+` : badgeCount}
+          </AppText>
+        </View>
+      )}
+    </View>
   );
 }
 
 const useStyles = createStyles(({ colors }) => ({
-  tab: { flex: 1, alignItems: 'center', gap: 2, paddingTop: 10, paddingBottom: spacing.xs },
+  slot: { flex: 1 },
+  tab: { alignItems: 'center', gap: 2, paddingTop: 10, paddingBottom: spacing.xs },
   iconSlot: { width: 64, height: 28, alignItems: 'center', justifyContent: 'center' },
   raisedRing: {
     position: 'absolute',
@@ -99,8 +102,9 @@ const useStyles = createStyles(({ colors }) => ({
   },
   badge: {
     position: 'absolute',
-    top: -6,
-    left: 35,
+    top: spacing.xs,
+    left: '54%',
+    pointerEvents: 'none',
     minWidth: 20,
     alignItems: 'center',
     paddingHorizontal: spacing.xs,

@@ -1,5 +1,5 @@
 import { createContext, useContext } from 'react';
-import type { StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { darkTheme, lightTheme, type Theme } from './tokens';
 
@@ -13,8 +13,8 @@ export function useTheme(): Theme {
 export function createStyles<Styles extends StyleSheet.NamedStyles<Styles>>(
   buildStyles: (theme: Theme) => Styles,
 ): () => Styles {
-  const lightStyles = buildStyles(lightTheme);
-  const darkStyles = buildStyles(darkTheme);
+  const lightStyles = StyleSheet.create(buildStyles(lightTheme));
+  const darkStyles = StyleSheet.create(buildStyles(darkTheme));
   return function useStyles() {
     return useTheme().isDark ? darkStyles : lightStyles;
   };

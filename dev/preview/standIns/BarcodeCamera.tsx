@@ -9,7 +9,11 @@ export function BarcodeCamera({ isTorchOn, onBarcode }: BarcodeCameraProps) {
         aria-label="Simulated barcode"
         placeholder="Simulated barcode"
         style={{ margin: 8, width: 130, border: 0, background: 'none', color: '#fff' }}
-        onKeyDown={(event) => event.key === 'Enter' && onBarcode(event.currentTarget.value)}
+        onKeyDown={(event) => {
+          if (event.key !== 'Enter') return;
+          event.preventDefault();
+          onBarcode(event.currentTarget.value);
+        }}
       />
     </div>
   );

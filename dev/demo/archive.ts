@@ -5,11 +5,17 @@ import type { AttachmentDetails, AttachmentKind, AttachmentOwner } from '@/domai
 import type { ServiceContext } from '@/services/serviceContext';
 import { type NewFile, saveFilesWithRecords } from '@/services/storedFiles';
 
-import { drawFloorPlan, drawNameplate } from './archiveImages';
 import type { DemoRecords } from './customers';
 import { buildManualPdf } from './manualPdf';
 
-export async function seedArchive(context: ServiceContext, records: DemoRecords): Promise<void> {
+/** Image files. The preview draws them on a canvas, which Node lacks. */
+export type DemoPictures = Record<'floorPlan' | 'logo' | 'nameplate', Uint8Array>;
+
+export async function seedArchive(
+  context: ServiceContext,
+  records: DemoRecords,
+  pictures: DemoPictures,
+): Promise<void> {
   const butcher: AttachmentOwner = { ownerType: 'customer', ownerId: records.customerIds.butcher };
   const coldRoom: AttachmentOwner = { ownerType: 'system', ownerId: records.systemIds.coldRoom };
 
@@ -46,7 +52,7 @@ export async function seedArchive(context: ServiceContext, records: DemoRecords)
     'Nordfrost CU-240, serial number 24A0071938.',
     'Pressure tested with nitrogen, evacuated and charged with 12 kg of R-448A.',
   ]);
-  await saveFile('photo', await drawFloorPlan(), (session, path) =>
+  await saveFile('photo', pictures.floorPlan, (session, path) =>
     insertAttachment(session, butcher, {
       title: 'Ground floor',
       category: 'floorPlan',
@@ -55,15 +61,7 @@ export async function seedArchive(context: ServiceContext, records: DemoRecords)
     }),
   );
 
-  const nameplate = await drawNameplate('Nordfrost', [
-    ['Model', 'CU-240'],
-    ['Serial no.', '24A0071938'],
-    ['Refrigerant', 'R-448A'],
-    ['Charge', '12.0 kg'],
-    ['Supply', '400 V 3~ 50 Hz'],
-    ['PS high / low', '28 / 19 bar'],
-  ]);
-  await saveFile('photo', nameplate, (session, path) =>
+  await saveFile('photo', pictures.nameplate, (session, path) =>
     updateNameplatePath(session, coldRoom.ownerId, path),
   );
 }

@@ -11,6 +11,7 @@ import { createFakeBilling, EARLY_PURCHASE } from '../standIns/fakeBilling';
 import { createFakeNotifications } from '../standIns/fakeNotifications';
 import { createWasmSqlDriver } from '../standIns/wasmSqlDriver';
 import { createMemoryZipArchive } from '../standIns/zipArchive';
+import { drawDemoPictures } from './demoPictures';
 import type { PreviewOptions } from './previewOptions';
 import { BarcodeCamera } from './standIns/BarcodeCamera';
 import { DateTimePicker } from './standIns/DateTimePicker';
@@ -85,7 +86,7 @@ export async function createPreviewAdapters(options: PreviewOptions): Promise<De
       ...standIns,
       sqlDriver: createWasmSqlDriver(driverOptions),
     });
-    if (options.data !== 'empty') await seedDemoData(context);
+    if (options.data !== 'empty') await seedDemoData(context, await drawDemoPictures());
     await updateProfile(context.database, {
       proSource: options.tier === 'pro' ? 'purchase' : 'none',
     });

@@ -19,13 +19,17 @@ export function createWasmSqlDriver(options: WasmSqlDriverOptions): SqlDriver {
   const { sqlite3, fileStore, initialBytes, onCommit } = options;
   const { capi, wasm } = sqlite3;
 
-  function loadBytes(handle: WasmDatabase, bytes: Uint8Array) {
+  // Deserializing into a handle that has run queries can crash, so each load gets a new one.
+  function openHandle(bytes?: Uint8Array): WasmDatabase {
+    const handle = new sqlite3.oo1.DB(':memory:');
+    if (!bytes) return handle;
     const pointer = wasm.alloc(bytes.length || 1);
     wasm.heap8u().set(bytes, pointer);
     const flags = capi.SQLITE_DESERIALIZE_FREEONCLOSE | capi.SQLITE_DESERIALIZE_RESIZEABLE;
     handle.checkRc(
       capi.sqlite3_deserialize(handle, 'main', pointer, bytes.length, bytes.length, flags),
     );
+    return handle;
   }
 
   function isInTransaction(handle: WasmDatabase) {
@@ -37,60 +41,55 @@ export function createWasmSqlDriver(options: WasmSqlDriverOptions): SqlDriver {
   }
 
   function createConnection(
-    handle: WasmDatabase,
+    store: { handle: WasmDatabase },
     hooks: { afterWrite?(): Promise<void>; close(): Promise<void> },
   ): SqlConnection {
     return {
       async executeScript(sql) {
-        handle.exec(sql);
+        store.handle.exec(sql);
         await hooks.afterWrite?.();
       },
       async runStatement(sql, parameters) {
-        handle.exec({ sql, bind: toBindings(parameters) });
-        const changeCount = handle.changes();
+        store.handle.exec({ sql, bind: toBindings(parameters) });
+        const changeCount = store.handle.changes();
         await hooks.afterWrite?.();
         return { changeCount };
       },
       async queryRows<Row>(sql: string, parameters?: readonly SqlValue[]) {
-        return Array.from(
-          handle.selectObjects(sql, toBindings(parameters)),
-          (row) => ({ ...row }) as Row,
-        );
+        const rows = store.handle.selectObjects(sql, toBindings(parameters));
+        return Array.from(rows, (row) => ({ ...row }) as Row);
       },
-      exportSnapshot: (path) => fileStore.writeBytes(path, capi.sqlite3_js_db_export(handle)),
+      exportSnapshot: (path) => fileStore.writeBytes(path, capi.sqlite3_js_db_export(store.handle)),
       async restoreSnapshot(path) {
-        loadBytes(handle, await fileStore.readBytes(path));
+        const restoredHandle = openHandle(await fileStore.readBytes(path));
+        restoredHandle.exec('PRAGMA foreign_keys = ON');
+        store.handle.close();
+        store.handle = restoredHandle;
         await hooks.afterWrite?.();
       },
       close: hooks.close,
     };
   }
 
-  const liveHandle = new sqlite3.oo1.DB(':memory:');
-  if (initialBytes) loadBytes(liveHandle, initialBytes);
-
+  const live = { handle: openHandle(initialBytes) };
   return {
     async openDatabase() {
-      if (isInTransaction(liveHandle)) liveHandle.exec('ROLLBACK');
-      return createConnection(liveHandle, {
+      if (isInTransaction(live.handle)) live.handle.exec('ROLLBACK');
+      return createConnection(live, {
         async afterWrite() {
-          if (onCommit && !isInTransaction(liveHandle))
-            await onCommit(capi.sqlite3_js_db_export(liveHandle));
+          if (!onCommit || isInTransaction(live.handle)) return;
+          await onCommit(capi.sqlite3_js_db_export(live.handle));
         },
         async close() {},
       });
     },
     async openSnapshot(path) {
-      const handle = new sqlite3.oo1.DB(':memory:');
-      loadBytes(handle, await fileStore.readBytes(path));
-      let isModified = false;
-      return createConnection(handle, {
-        async afterWrite() {
-          isModified = true;
-        },
+      const snapshot = { handle: openHandle(await fileStore.readBytes(path)) };
+      return createConnection(snapshot, {
         async close() {
-          if (isModified) await fileStore.writeBytes(path, capi.sqlite3_js_db_export(handle));
-          handle.close();
+          const bytes = capi.sqlite3_js_db_export(snapshot.handle);
+          snapshot.handle.close();
+          await fileStore.writeBytes(path, bytes);
         },
       });
     },

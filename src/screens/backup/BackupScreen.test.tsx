@@ -21,13 +21,11 @@ async function openBackupScreen(context) {
 
 async function pickArchive(context, archiveBytes) {
   await context.device.fileStore.writeBytes(PICKED_ARCHIVE_PATH, archiveBytes);
-  jest
-    .spyOn(context.device.documentPicker, 'pickDocument')
-    .mockResolvedValue({
-      path: PICKED_ARCHIVE_PATH,
-      name: 'Backup.zip',
-      sizeBytes: archiveBytes.length,
-    });
+  jest.spyOn(context.device.documentPicker, 'pickDocument').mockResolvedValue({
+    path: PICKED_ARCHIVE_PATH,
+    name: 'Backup.zip',
+    sizeBytes: archiveBytes.length,
+  });
   await openBackupScreen(context);
   await pressButton('Import backup');
 }
@@ -41,7 +39,11 @@ async function restoreArchive(context, archiveBytes) {
 
 async function createDemoInstallation() {
   const context = await createTestContext();
-  await seedDemoData(context);
+  await seedDemoData(context, {
+    floorPlan: Uint8Array.of(1),
+    logo: Uint8Array.of(2),
+    nameplate: Uint8Array.of(3),
+  });
   return context;
 }
 

@@ -1,4 +1,6 @@
 /** The demo archive's pictures, drawn on a browser canvas. */
+import type { DemoPictures } from '../demo/archive';
+
 type Canvas = OffscreenCanvasRenderingContext2D;
 
 const WIDTH = 1200;
@@ -15,7 +17,7 @@ async function drawJpeg(background: string, draw: (canvas: Canvas) => void): Pro
   return new Uint8Array(await blob.arrayBuffer());
 }
 
-export function drawNameplate(brand: string, rows: [string, string][]): Promise<Uint8Array> {
+function drawNameplate(brand: string, rows: [string, string][]): Promise<Uint8Array> {
   return drawJpeg('#59636e', (canvas) => {
     const metal = canvas.createLinearGradient(0, 0, WIDTH, HEIGHT);
     metal.addColorStop(0, '#f1f3f5');
@@ -39,7 +41,7 @@ export function drawNameplate(brand: string, rows: [string, string][]): Promise<
   });
 }
 
-export function drawFloorPlan(): Promise<Uint8Array> {
+function drawFloorPlan(): Promise<Uint8Array> {
   const rooms = [
     { name: 'Shop', x: 110, y: 470, width: 980, height: 330, fill: '#ffffff' },
     { name: 'Cold room', x: 110, y: 100, width: 380, height: 370, fill: '#cfe6fa' },
@@ -61,4 +63,29 @@ export function drawFloorPlan(): Promise<Uint8Array> {
       canvas.fillText(name, x + width / 2, y + height / 2 + (name === 'Shop' ? 60 : 0));
     }
   });
+}
+
+function drawLogo(): Promise<Uint8Array> {
+  return drawJpeg('#0E7490', (canvas) => {
+    canvas.fillStyle = '#FFFFFF';
+    canvas.font = `bold ${HEIGHT * 0.5}px sans-serif`;
+    canvas.textAlign = 'center';
+    canvas.textBaseline = 'middle';
+    canvas.fillText('FSE', WIDTH / 2, HEIGHT * 0.53);
+  });
+}
+
+export async function drawDemoPictures(): Promise<DemoPictures> {
+  return {
+    floorPlan: await drawFloorPlan(),
+    logo: await drawLogo(),
+    nameplate: await drawNameplate('Nordfrost', [
+      ['Model', 'CU-240'],
+      ['Serial no.', '24A0071938'],
+      ['Refrigerant', 'R-448A'],
+      ['Charge', '12.0 kg'],
+      ['Supply', '400 V 3~ 50 Hz'],
+      ['PS high / low', '28 / 19 bar'],
+    ]),
+  };
 }

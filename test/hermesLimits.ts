@@ -11,6 +11,8 @@ for (const name of [
 }
 delete Intl.NumberFormat.prototype.formatToParts;
 delete Array.prototype.toSorted;
+// Libraries take a global Buffer as a sign of Node. A test imports it from node:buffer.
+delete globalThis.Buffer;
 
 const PlatformTextDecoder = globalThis.TextDecoder;
 globalThis.TextDecoder = class Utf8TextDecoder extends PlatformTextDecoder {

@@ -62,6 +62,27 @@ export function updatePart(session: Session, id: string, details: PartDetails): 
   return updateRecord(session, 'parts', id, buildDetailColumns(details));
 }
 
+/** Inserts or updates any number of parts in one statement. Never changes a quantity. */
+export async function upsertParts(
+  session: Session,
+  parts: (PartDetails & { id: string })[],
+): Promise<void> {
+  const now = new Date().toISOString();
+  await session.runStatement(
+    `INSERT INTO parts (id, created_at, updated_at,
+       code, barcode, barcode_key, name, unit_price, currency, min_qty, sort_key, search_text)
+     SELECT value ->> 'id', ?, ?, value ->> 'code', value ->> 'barcode', value ->> 'barcodeKey',
+       value ->> 'name', value ->> 'unitPrice', value ->> 'currency', value ->> 'minQty',
+       value ->> 'sortKey', value ->> 'searchText'
+     FROM json_each(?) WHERE TRUE
+     ON CONFLICT (id) DO UPDATE SET updated_at = excluded.updated_at, code = excluded.code,
+       barcode = excluded.barcode, barcode_key = excluded.barcode_key, name = excluded.name,
+       unit_price = excluded.unit_price, currency = excluded.currency, min_qty = excluded.min_qty,
+       sort_key = excluded.sort_key, search_text = excluded.search_text`,
+    [now, now, JSON.stringify(parts.map((part) => ({ id: part.id, ...buildDetailColumns(part) })))],
+  );
+}
+
 /** Deletes the part's movements and system links too. Job lines stay. */
 export function deletePart(session: Session, id: string): Promise<void> {
   return deleteRecord(session, 'parts', id);

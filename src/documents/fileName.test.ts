@@ -1,3 +1,5 @@
+import { Buffer } from 'node:buffer';
+
 import fc from 'fast-check';
 
 import { buildFileName } from './fileName';

@@ -1,0 +1,158 @@
+import type { Session } from '@/database/connection';
+import { assertCanAddCustomers, insertCustomer, updateCustomer } from '@/database/customers';
+import { listAllCustomers, listAllSystems } from '@/database/exportRows';
+import { insertSystem, updateSystem } from '@/database/systems';
+import { type CustomerFields, EMPTY_CUSTOMER_FIELDS } from '@/domain/customer';
+import { buildSearchText } from '@/domain/searchText';
+import { CUSTOMER_COLUMNS } from '@/domain/spreadsheets/columns';
+import { EMPTY_SYSTEM_FIELDS, type System, type SystemFields } from '@/domain/system';
+
+import {
+  addToGroup,
+  getChangeStatus,
+  type ImportPlan,
+  type PlanContext,
+  type PlannedChange,
+  type PlannedRecord,
+  processInBatches,
+} from './importPlan';
+import type { ImportRow } from './importRow';
+import { createCustomerRowReaders, readAddress, readSystemLabel } from './readCustomerRow';
+
+const SYSTEM_KEY_COLUMNS = [
+  'label',
+  'brand',
+  'model',
+  'serial',
+  'refrigerantCode',
+  'charge',
+] as const;
+
+interface PlannedCustomer extends PlannedRecord<CustomerFields> {
+  /** The stored systems that no row has matched yet. */
+  unmatchedSystems: System[];
+  systems: PlannedRecord<SystemFields>[];
+}
+
+function toKey(text = ''): string {
+  return buildSearchText([text]) || text;
+}
+
+/** Matches by serial number, else by name. Several rows with one name match as many systems. */
+function findMatchingSystem(row: ImportRow, systems: System[]): System | null {
+  const serial = toKey(row.readText('serial'));
+  const label = toKey(readSystemLabel(row));
+  const hasSerial = (system: System) => toKey(system.serial) === serial;
+  const namesakes = systems.filter((system) => toKey(system.label) === label);
+  return (
+    namesakes.find(hasSerial) ??
+    (serial ? systems.find(hasSerial) : undefined) ??
+    namesakes.find((system) => !serial || !system.serial) ??
+    null
+  );
+}
+
+async function writeCustomer(session: Session, customer: PlannedCustomer): Promise<void> {
+  const customerId = customer.stored ? customer.id : await insertCustomer(session, customer.fields);
+  if (getChangeStatus(customer) === 'updated')
+    await updateCustomer(session, customerId, customer.fields);
+  for (const system of customer.systems) {
+    if (!system.stored) await insertSystem(session, customerId, system.fields);
+    if (getChangeStatus(system) === 'updated')
+      await updateSystem(session, system.id, system.fields);
+  }
+}
+
+/** One row is a customer with at most one system. A customer matches by name and address. */
+export async function createCustomerImportPlan(
+  session: Session,
+  context: PlanContext,
+): Promise<ImportPlan> {
+  const { t, formats } = context;
+  const { readCustomer, readSystem } = createCustomerRowReaders(context);
+  const storedSystems = new Map<string, System[]>();
+  for (const system of await listAllSystems(session))
+    addToGroup(storedSystems, system.customerId, system);
+  const customersByName = new Map<string, PlannedCustomer[]>();
+  for (const { id, ...fields } of await listAllCustomers(session)) {
+    const unmatchedSystems = storedSystems.get(id) ?? [];
+    addToGroup(customersByName, toKey(fields.name), {
+      id,
+      fields,
+      stored: fields,
+      unmatchedSystems,
+      systems: [],
+    });
+  }
+  const plannedCustomers = new Set<PlannedCustomer>();
+  let previousCustomerRow: ImportRow | null = null;
+
+  function findMatchingCustomer(row: ImportRow): PlannedCustomer | undefined {
+    const address = toKey(readAddress(row));
+    const namesakes = customersByName.get(toKey(row.readText('customerName'))) ?? [];
+    const exactMatch = namesakes.find(({ fields }) => toKey(fields.address) === address);
+    if (exactMatch) return exactMatch;
+    if (address) return namesakes.find(({ fields }) => !fields.address);
+    if (namesakes.length > 1)
+      throw row.createError('customerName', t('spreadsheets.rowError.severalCustomers'));
+    return namesakes[0];
+  }
+
+  function addSystem(customer: PlannedCustomer, fields: SystemFields, stored: System | null) {
+    const isRepeatedRow = customer.systems.some(
+      (earlier) =>
+        fields.serial !== '' && getChangeStatus({ ...earlier, stored: fields }) === 'unchanged',
+    );
+    if (isRepeatedRow && !stored) return;
+    customer.unmatchedSystems = customer.unmatchedSystems.filter((system) => system !== stored);
+    customer.systems.push({ id: stored?.id ?? '', fields, stored });
+  }
+
+  return {
+    addRow(row) {
+      // Merged cells name a customer once, above the rows of its other systems.
+      if (CUSTOMER_COLUMNS.some((column) => row.hasValue(column))) previousCustomerRow = row;
+      const customerRow = previousCustomerRow ?? row;
+      const match = findMatchingCustomer(customerRow);
+      const fields = readCustomer(customerRow, match?.fields ?? EMPTY_CUSTOMER_FIELDS);
+      const hasSystem = SYSTEM_KEY_COLUMNS.some((column) => row.hasValue(column));
+      const storedSystem = hasSystem
+        ? findMatchingSystem(row, match?.unmatchedSystems ?? [])
+        : null;
+      const systemFields = hasSystem ? readSystem(row, storedSystem ?? EMPTY_SYSTEM_FIELDS) : null;
+
+      const customer = match ?? { id: '', fields, stored: null, unmatchedSystems: [], systems: [] };
+      if (!match) addToGroup(customersByName, toKey(fields.name), customer);
+      customer.fields = fields;
+      plannedCustomers.add(customer);
+      if (systemFields) addSystem(customer, systemFields, storedSystem);
+    },
+    listChanges: () =>
+      [...plannedCustomers].flatMap((customer): PlannedChange[] => [
+        {
+          kind: 'customers',
+          status: getChangeStatus(customer),
+          title: customer.fields.name,
+          details: [customer.fields.address],
+        },
+        ...customer.systems.map((system): PlannedChange => {
+          const { label, refrigerantCode, chargeKg, warrantyUntil } = system.fields;
+          const charge = chargeKg === null ? '' : formats.mass.format(chargeKg);
+          const details = [
+            refrigerantCode,
+            charge,
+            warrantyUntil ? formats.formatDate(warrantyUntil) : '',
+          ];
+          return { kind: 'systems', status: getChangeStatus(system), title: label, details };
+        }),
+      ]),
+    async write(writeSession, onProgress) {
+      const customers = [...plannedCustomers];
+      await assertCanAddCustomers(writeSession, customers.filter(({ stored }) => !stored).length);
+      async function writeBatch(batch: PlannedCustomer[]) {
+        for (const customer of batch) await writeCustomer(writeSession, customer);
+      }
+      await processInBatches(customers, writeBatch, onProgress);
+    },
+  };
+}

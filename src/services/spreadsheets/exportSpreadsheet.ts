@@ -1,0 +1,62 @@
+import type { Session } from '@/database/connection';
+import { listAllClosedJobs, listAllCustomers, listAllSystems } from '@/database/exportRows';
+import { listParts } from '@/database/parts';
+import { getProfile } from '@/database/profile';
+import { listClosedJobColumns } from '@/documents/closedJobTable';
+import { buildCsv, type CsvCell } from '@/documents/csv';
+import { buildFileName } from '@/documents/fileName';
+import type { DocumentLocale } from '@/documents/printableDocument';
+import { buildCustomerTable, buildPartTable, buildSystemTable } from '@/documents/recordTables';
+import { toCalendarDate } from '@/domain/calendarDate';
+import type { System } from '@/domain/system';
+
+import type { ServiceContext } from '../serviceContext';
+import { createDocumentLocale, shareCsv } from '../shareDocument';
+import { addToGroup } from './importPlan';
+
+export const EXPORT_KINDS = ['customers', 'systems', 'parts', 'jobs'] as const;
+export type ExportKind = (typeof EXPORT_KINDS)[number];
+
+/** A job with its snapshot is far larger than its row of cells, so jobs load in batches. */
+const JOB_BATCH_SIZE = 1000;
+
+async function loadSystemTable(session: Session, { t }: DocumentLocale) {
+  const systemsByCustomer = new Map<string, System[]>();
+  for (const system of await listAllSystems(session))
+    addToGroup(systemsByCustomer, system.customerId, system);
+  const sites = (await listAllCustomers(session)).map((customer) => ({
+    customer,
+    systems: systemsByCustomer.get(customer.id) ?? [],
+  }));
+  return buildSystemTable(sites, t);
+}
+
+async function loadJobTable(session: Session, locale: DocumentLocale) {
+  const columns = listClosedJobColumns(locale);
+  const rows: CsvCell[][] = [columns.map((column) => column.header)];
+  for (let offset = 0; ; offset += JOB_BATCH_SIZE) {
+    const jobs = await listAllClosedJobs(session, { offset, limit: JOB_BATCH_SIZE });
+    rows.push(...jobs.map((job) => columns.map((column) => column.getCell(job))));
+    if (jobs.length < JOB_BATCH_SIZE) return rows;
+  }
+}
+
+const TABLE_LOADERS: Record<
+  ExportKind,
+  (session: Session, locale: DocumentLocale) => Promise<CsvCell[][]>
+> = {
+  customers: async (session, { t }) => buildCustomerTable(await listAllCustomers(session), t),
+  systems: loadSystemTable,
+  parts: async (session, { t }) => buildPartTable(await listParts(session), t),
+  jobs: loadJobTable,
+};
+
+export async function exportSpreadsheet(context: ServiceContext, kind: ExportKind): Promise<void> {
+  const locale = createDocumentLocale(context, await getProfile(context.database));
+  const rows = await TABLE_LOADERS[kind](context.database, locale);
+  const fileName = buildFileName(
+    [`${locale.t(`spreadsheets.records.${kind}`)} ${toCalendarDate(new Date())}`],
+    'csv',
+  );
+  await shareCsv(context, fileName, buildCsv(rows, locale.formats));
+}

@@ -26,11 +26,23 @@ test('first launch', async ({ page }) => {
   await captureScreen(page, 'planning-today-first-launch');
 });
 
+test('nothing due', async ({ page }) => {
+  await launchLocalizedApp(page, { data: 'empty', tier: 'pro' });
+  await page.getByRole('checkbox').first().click();
+  await captureScreen(page, 'planning-today-nothing-due');
+});
+
 test('free tier', async ({ page }) => {
   await launchLocalizedApp(page, { tier: 'free' });
   await captureScreen(page, 'planning-today-free');
   await openSystem(page, 'Macelleria Conti', 'Cold room');
   await captureScreen(page, 'planning-card-locked');
+});
+
+test('free tier without a plan', async ({ page }) => {
+  await launchLocalizedApp(page, { tier: 'free' });
+  await openSystem(page, 'Hotel Belvedere', 'Lobby split');
+  await captureScreen(page, 'planning-card-offer');
 });
 
 test('reminder editor', async ({ page }) => {

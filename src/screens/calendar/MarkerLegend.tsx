@@ -10,7 +10,7 @@ import { Marker } from './Marker';
 export function MarkerLegend() {
   const { t } = useTranslation();
   return (
-    <Row wrap justify="center" style={{ rowGap: spacing.xs }}>
+    <Row wrap justify="center" style={{ rowGap: spacing.xs, marginBottom: spacing.md }}>
       {MARKER_KINDS.map((kind) => (
         <Row key={kind} gap="xs">
           <Marker kind={kind} size={10} />

@@ -25,7 +25,7 @@ const MINIMUM_SWIPE_DISTANCE = 48;
 /** Below this window width, the card takes the screen's margins to keep the days wide enough. */
 const NARROW_WINDOW_WIDTH = 380;
 
-const CARD_STYLE = { gap: spacing.sm, padding: spacing.xs, paddingBottom: spacing.lg };
+const CARD_STYLE = { gap: spacing.sm, padding: spacing.xs };
 const NARROW_CARD_STYLE = { marginHorizontal: -spacing.md, padding: 0 };
 
 interface MonthCardProps {

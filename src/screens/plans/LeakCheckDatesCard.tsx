@@ -6,6 +6,7 @@ import { Card } from '@/components/Card';
 import { Columns } from '@/components/Columns';
 import { DateField } from '@/components/fields/DateField';
 import { LabeledValue } from '@/components/LabeledValue';
+import { Row } from '@/components/Row';
 import type { CalendarDate } from '@/domain/calendarDate';
 import { calculateDueDate, type Plan } from '@/domain/plan';
 import { useFormats } from '@/stores/profileStore';
@@ -32,7 +33,13 @@ export function LeakCheckDatesCard(props: LeakCheckDatesCardProps) {
   const dueDate = calculateDueDate(lastDate, intervalMonths, plan?.startDate ?? today);
 
   return (
-    <Card title={t('today.kind.leakCheck')} action={<DueBadge dueDate={dueDate} today={today} />}>
+    <Card>
+      <Row wrap gap="sm" justify="space-between">
+        <AppText variant="cardTitle" role="heading">
+          {t('today.kind.leakCheck')}
+        </AppText>
+        <DueBadge dueDate={dueDate} today={today} />
+      </Row>
       {isEditable && (
         <DateField
           label={t('plans.lastLeakCheck')}

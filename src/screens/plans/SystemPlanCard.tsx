@@ -19,7 +19,7 @@ import { useDatabaseQuery } from '@/hooks/useDatabaseQuery';
 import { useRequirePro } from '@/hooks/useRequirePro';
 import { useToday } from '@/hooks/useToday';
 import { useFormats, useIsPro, useProfile } from '@/stores/profileStore';
-import { sizes } from '@/theme';
+import { sizes, spacing } from '@/theme';
 
 import { describePlanStatus } from './planStatus';
 
@@ -56,12 +56,13 @@ export function SystemPlanCard({ system }: { system: System }) {
                       {line}
                     </AppText>
                   ))}
+                  {!plan && !isPro && (
+                    <Row style={{ marginTop: spacing.xs }}>
+                      <Badge tone="primary" icon="lock-closed" label={t('common.pro')} />
+                    </Row>
+                  )}
                 </Stack>
-                {isPro ? (
-                  <Icon name="chevron-forward" size={18} color="textSecondary" />
-                ) : (
-                  <Badge tone="primary" icon="lock-closed" label={t('common.pro')} />
-                )}
+                <Icon name="chevron-forward" size={18} color="textSecondary" />
               </Row>
             </Touchable>
             {plan && !isPro && <Notice icon="lock-closed" message={t('plans.card.locked')} />}

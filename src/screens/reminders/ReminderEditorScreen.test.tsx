@@ -2,9 +2,10 @@ import { act, screen, waitFor } from '@testing-library/react-native';
 
 import { listCurrentReminders } from '@/database/reminders';
 
+import { exportArchiveBytes, PICKED_ARCHIVE_PATH } from '../../../test/backupFixtures';
 import { addReminder } from '../../../test/planningBuilders';
 import { pickDateTime } from '../../../test/planningControls';
-import { fillField, pressButton, pressControl, renderApp } from '../../../test/renderApp';
+import { fillField, openTab, pressButton, pressControl, renderApp } from '../../../test/renderApp';
 import { addCustomer, createTestContext, setCurrentTime } from '../../../test/testContext';
 
 let context;
@@ -107,6 +108,26 @@ describe('an existing reminder', () => {
     await waitFor(() => expect(listScheduled()).toEqual([]));
     await pressControl('checkbox', 'Done: Collect fan motor');
     await waitFor(() => expect(listScheduled()).toHaveLength(1));
+  });
+
+  test('gives way to the reminders of a restored backup', async () => {
+    const oldPhone = await createTestContext();
+    await addReminder(oldPhone, { title: 'Return the cylinder' });
+    const archiveBytes = await exportArchiveBytes(oldPhone);
+    await context.device.fileStore.writeBytes(PICKED_ARCHIVE_PATH, archiveBytes);
+    jest
+      .spyOn(context.device.documentPicker, 'pickDocument')
+      .mockResolvedValue({
+        path: PICKED_ARCHIVE_PATH,
+        name: 'Backup.zip',
+        sizeBytes: archiveBytes.length,
+      });
+    await openTab('More');
+    await pressButton(/^Backup/);
+    await pressButton('Import backup');
+    await pressButton('Replace all data');
+    await pressButton('OK');
+    await waitFor(() => expect(listScheduled()).toMatchObject([{ title: 'Return the cylinder' }]));
   });
 
   test('opens when its notification is tapped', async () => {

@@ -27,7 +27,7 @@ export function TodayCountTiles({ scope, filter, onFilterChange }: TodayCountTil
   const styles = useStyles();
   const counts = useTodayCounts(scope);
   return (
-    <Row gap="sm" align="stretch" style={styles.row}>
+    <Row wrap gap="sm" align="stretch" style={styles.row}>
       {TILES.map(({ name, color }) => {
         const count = counts?.[name];
         const label = t(`today.tiles.${name}`, { count: count ?? 0 });
@@ -64,10 +64,9 @@ const useStyles = createStyles(({ colors }) => ({
   row: { marginBottom: spacing.xs },
   tile: {
     flexGrow: 1,
-    flexShrink: 1,
-    flexBasis: 'auto',
-    minWidth: '26%',
-    paddingHorizontal: 10,
+    minWidth: '25%',
+    paddingLeft: 10,
+    paddingRight: spacing.xs,
     paddingVertical: 7,
     borderRadius: radius.control,
     borderWidth: 2,

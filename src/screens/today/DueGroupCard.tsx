@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useRecyclingState } from '@shopify/flash-list';
 import { Fragment } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { AppText } from '@/components/AppText';
 import { Button } from '@/components/Button';
@@ -10,7 +10,6 @@ import { Card } from '@/components/Card';
 import { ContactButtons } from '@/components/ContactButtons';
 import { Divider } from '@/components/Divider';
 import { Row } from '@/components/Row';
-import { Stack } from '@/components/Stack';
 import { Touchable } from '@/components/Touchable';
 import type { CalendarDate } from '@/domain/calendarDate';
 import type { DueGroup } from '@/domain/dueItem';
@@ -66,11 +65,7 @@ export function DueGroupCard({ group, today }: { group: DueGroup; today: Calenda
           />
         </>
       )}
-      {/* The empty child pads the card under the button, and takes no room without one. */}
-      <Stack gap="md">
-        <VisitButton customerId={id} dueSystemIds={[...dueSystemIds]} />
-        <View />
-      </Stack>
+      <VisitButton customerId={id} dueSystemIds={[...dueSystemIds]} />
     </Card>
   );
 }

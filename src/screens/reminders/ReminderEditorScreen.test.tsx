@@ -115,13 +115,11 @@ describe('an existing reminder', () => {
     await addReminder(oldPhone, { title: 'Return the cylinder' });
     const archiveBytes = await exportArchiveBytes(oldPhone);
     await context.device.fileStore.writeBytes(PICKED_ARCHIVE_PATH, archiveBytes);
-    jest
-      .spyOn(context.device.documentPicker, 'pickDocument')
-      .mockResolvedValue({
-        path: PICKED_ARCHIVE_PATH,
-        name: 'Backup.zip',
-        sizeBytes: archiveBytes.length,
-      });
+    jest.spyOn(context.device.documentPicker, 'pickDocument').mockResolvedValue({
+      path: PICKED_ARCHIVE_PATH,
+      name: 'Backup.zip',
+      sizeBytes: archiveBytes.length,
+    });
     await openTab('More');
     await pressButton(/^Backup/);
     await pressButton('Import backup');

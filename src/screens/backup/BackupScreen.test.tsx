@@ -1,7 +1,13 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
+import { saveChecklistTemplate } from '@/database/checklistTemplates';
 import { countCustomers } from '@/database/customers';
+import { listAllSystems } from '@/database/exportRows';
+import { listParts } from '@/database/parts';
+import { setPreference } from '@/database/preferences';
+import { incrementStockInLine } from '@/database/stockIn';
 import { listReferencedPaths } from '@/database/storedFiles';
+import { startVisit } from '@/services/visits';
 
 import { seedDemoData } from '../../../dev/demo';
 import {
@@ -44,6 +50,14 @@ async function createDemoInstallation() {
     logo: Uint8Array.of(2),
     nameplate: Uint8Array.of(3),
   });
+
+  // The tables that the demo data leaves empty.
+  const { database } = context;
+  const [[system], [part]] = [await listAllSystems(database), await listParts(database)];
+  await setPreference(database, { key: 'example', defaultValue: 0 }, 1);
+  await saveChecklistTemplate(database, undefined, { name: 'Ice machine', items: ['Descale'] });
+  await startVisit(context, system.customerId, [system.id]);
+  await incrementStockInLine(database, part.id);
   return context;
 }
 
@@ -63,7 +77,7 @@ test('acceptance check 11: every row and file returns in a new installation', as
   expect(await dumpInstallation(newPhone)).toEqual(await dumpInstallation(oldPhone));
 });
 
-test('the demo data that acceptance check 11 restores has rows in every table', async () => {
+test('the data that acceptance check 11 restores has rows in every table', async () => {
   const { rows } = await dumpInstallation(await createDemoInstallation());
   const emptyTables = Object.keys(rows).filter((table) => rows[table].length === 0);
   expect(emptyTables).toEqual(['released_files']);

@@ -22,7 +22,7 @@ export interface BarcodeCameraProps {
 
 export interface SignaturePadHandle {
   clear(): void;
-  /** A black-on-white PNG as base64, or `null` if nothing is drawn. */
+  /** A black-on-white PNG as base64, cropped to the strokes, or `null` if nothing is drawn. */
   readSignature(): Promise<string | null>;
 }
 

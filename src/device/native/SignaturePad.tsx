@@ -42,6 +42,8 @@ export function SignaturePad({ ref, onStrokeEnd }: SignaturePadProps) {
       minWidth={1}
       maxWidth={3}
       imageType="image/png"
+      // Documents scale the image to fit, so the blank canvas around it would shrink the strokes.
+      trimWhitespace
       webStyle={WEB_STYLE}
       onEnd={onStrokeEnd}
       onOK={(dataUrl) => resolveReads(dataUrl.slice(dataUrl.indexOf(',') + 1))}

@@ -1,8 +1,9 @@
+import { getSystem } from '@/database/systems';
 import { insertJob, saveJobDraft } from '@/database/jobs';
 import { allocateDocumentNumber } from '@/database/numberSequences';
 import { insertRecord } from '@/database/records';
 import { createEmptyReadings } from '@/domain/jobReadings';
-import { captureJobSnapshot, getSystem } from '@/services/jobSnapshot';
+import { captureJobSnapshot } from '@/services/jobSnapshot';
 import { startJob } from '@/services/startJob';
 
 export const CHECKED_ITEM = { text: 'Clean the condenser', status: 'checked', faultNote: '' };

@@ -1,3 +1,4 @@
+import { getSystem } from '@/database/systems';
 import { addJobPart } from '@/database/jobParts';
 import { getJob, updateOpenJob } from '@/database/jobs';
 import { findPartByCode } from '@/database/parts';
@@ -7,7 +8,6 @@ import type { JobReadings } from '@/domain/job';
 import { calculateSaturationPressureBar } from '@/domain/saturation';
 import { closeJob } from '@/services/closeJob';
 import { addJobPhotos, signJob } from '@/services/jobFiles';
-import { getSystem } from '@/services/jobSnapshot';
 import type { ServiceContext } from '@/services/serviceContext';
 import { startJob } from '@/services/startJob';
 import { createTemporaryPath } from '@/services/storedFiles';

@@ -45,6 +45,12 @@ export function findCustomer(session: Session, id: string): Promise<Customer | n
   return queryFirstRow(session, `SELECT ${CUSTOMER_COLUMNS} FROM customers WHERE id = ?`, [id]);
 }
 
+export async function getCustomer(session: Session, id: string): Promise<Customer> {
+  const customer = await findCustomer(session, id);
+  if (!customer) throw new Error(`table=customers has no record with id=${id}`);
+  return customer;
+}
+
 export function countCustomers(session: Session): Promise<number> {
   return queryCount(session, 'SELECT count(*) AS count FROM customers');
 }

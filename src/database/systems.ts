@@ -67,6 +67,12 @@ export async function findSystem(session: Session, id: string): Promise<System |
   return row && parseSystemRow(row);
 }
 
+export async function getSystem(session: Session, id: string): Promise<System> {
+  const system = await findSystem(session, id);
+  if (!system) throw new Error(`table=systems has no record with id=${id}`);
+  return system;
+}
+
 export async function listCustomerSystems(session: Session, customerId: string): Promise<System[]> {
   const rows = await session.queryRows<StoredRow<System>>(
     `SELECT ${SYSTEM_COLUMNS} FROM systems WHERE customer_id = ? ORDER BY sort_key, id`,

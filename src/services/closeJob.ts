@@ -1,3 +1,4 @@
+import { getSystem } from '@/database/systems';
 import type { Session } from '@/database/connection';
 import { consumeJobParts, listUsedParts } from '@/database/jobParts';
 import { deleteAllJobPhotos } from '@/database/jobPhotos';
@@ -12,7 +13,7 @@ import { finalizeDraft, findCloseBlocker } from '@/domain/jobClosing';
 import { LocalizedError } from '@/i18n/errors';
 
 import { advancePlan, isLeakCheckRequired } from './advancePlan';
-import { captureJobSnapshot, getSystem } from './jobSnapshot';
+import { captureJobSnapshot } from './jobSnapshot';
 import { updateRechecks } from './leakRechecks';
 import type { ServiceContext } from './serviceContext';
 import { runTransactionReleasingFiles } from './storedFiles';

@@ -1,3 +1,5 @@
+import { getCustomer } from '@/database/customers';
+import { getSystem } from '@/database/systems';
 import type { Session } from '@/database/connection';
 import { listUsedParts } from '@/database/jobParts';
 import { listJobPhotos } from '@/database/jobPhotos';
@@ -7,7 +9,6 @@ import { findJobVisit } from '@/database/visits';
 import { hasAnyReading } from '@/domain/jobReadings';
 
 import { checkRequiresLeakCheck } from './closeJob';
-import { getCustomer, getSystem } from './jobSnapshot';
 
 export type JobDetails = NonNullable<Awaited<ReturnType<typeof loadJobDetails>>>;
 

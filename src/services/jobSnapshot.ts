@@ -1,22 +1,8 @@
 import type { Session } from '@/database/connection';
-import { findCustomer } from '@/database/customers';
+import { getCustomer } from '@/database/customers';
 import { getProfile } from '@/database/profile';
-import { findSystem } from '@/database/systems';
-import type { Customer } from '@/domain/customer';
 import type { JobSnapshot } from '@/domain/job';
 import type { System } from '@/domain/system';
-
-export async function getSystem(session: Session, id: string): Promise<System> {
-  const system = await findSystem(session, id);
-  if (!system) throw new Error(`table=systems has no record with id=${id}`);
-  return system;
-}
-
-export async function getCustomer(session: Session, id: string): Promise<Customer> {
-  const customer = await findCustomer(session, id);
-  if (!customer) throw new Error(`table=customers has no record with id=${id}`);
-  return customer;
-}
 
 /** The business and the customer as they are now, for a signed document to keep. */
 export async function captureParties(session: Session, customerId: string) {

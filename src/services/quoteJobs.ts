@@ -1,4 +1,5 @@
 /** From a job's faults to a quote, and from an accepted quote to a job. */
+import { getSystem } from '@/database/systems';
 import { addJobPart } from '@/database/jobParts';
 import { getJob } from '@/database/jobs';
 import { assertPro, getProfile } from '@/database/profile';
@@ -11,7 +12,6 @@ import { MAXIMUM_NOTE_LENGTH } from '@/domain/textLimits';
 import { describeLineQty } from '@/i18n/quoteTexts';
 
 import { insertDraftQuote } from './editQuote';
-import { getSystem } from './jobSnapshot';
 import { findStartedJob } from './quoteDetails';
 import type { ServiceContext } from './serviceContext';
 import { createDocumentLocale } from './shareDocument';

@@ -1,3 +1,4 @@
+import { getSystem } from '@/database/systems';
 import { findChecklistTemplate } from '@/database/checklistTemplates';
 import type { Session } from '@/database/connection';
 import { findLastTemplateId, insertJob, listOpenSystemJobs } from '@/database/jobs';
@@ -10,7 +11,6 @@ import { createEmptyReadings } from '@/domain/jobReadings';
 import { calculateAtmosphericPressureBar } from '@/domain/units';
 
 import { findDuePlanId } from './advancePlan';
-import { getSystem } from './jobSnapshot';
 import type { ServiceContext } from './serviceContext';
 
 export interface JobRequest {

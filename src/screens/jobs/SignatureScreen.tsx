@@ -1,5 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
+import { getCustomer } from '@/database/customers';
+import { getSystem } from '@/database/systems';
 import { QueryScreen } from '@/components/QueryScreen';
 import type { Session } from '@/database/connection';
 import { findJob } from '@/database/jobs';
@@ -8,7 +10,6 @@ import { useDatabaseQuery } from '@/hooks/useDatabaseQuery';
 import { useServiceContext } from '@/hooks/useServiceContext';
 import type { ScreenProps, StackRoutes } from '@/routes';
 import { signJob } from '@/services/jobFiles';
-import { getCustomer, getSystem } from '@/services/jobSnapshot';
 import { finishVisit } from '@/services/visits';
 
 import { SignatureForm } from './SignatureForm';

@@ -1,10 +1,10 @@
 import { useTranslation } from 'react-i18next';
 
+import { getCustomer } from '@/database/customers';
 import { QueryScreen } from '@/components/QueryScreen';
 import { findVisit } from '@/database/visits';
 import { useDatabaseQuery } from '@/hooks/useDatabaseQuery';
 import type { ScreenProps } from '@/routes';
-import { getCustomer } from '@/services/jobSnapshot';
 
 import { VisitView } from './VisitView';
 

@@ -70,10 +70,28 @@ describe('the orphan sweep', () => {
     expect(await listStoredPaths()).toEqual([logoPath]);
   });
 
-  test('keeps a new file, whose row may not be committed yet', async () => {
+  test('keeps a new file without a row', async () => {
     await fileStore.writeText('files/saving.jpg', 'photo');
     await deleteOrphanFiles(context);
     expect(await listStoredPaths()).toEqual(['files/saving.jpg']);
+  });
+
+  test('keeps a file with an old date while its save is in progress', async () => {
+    const logoPath = await saveLogoFile(async (path) => {
+      await fileStore.writeText(path, 'logo');
+      setCurrentTime(Date.now() + ONE_DAY_MS);
+      await deleteOrphanFiles(context);
+    });
+    expect(await listStoredPaths()).toEqual([logoPath]);
+  });
+
+  test('does not block queries while it lists the files', async () => {
+    const listDirectory = jest.spyOn(fileStore, 'listDirectory').mockImplementation(async () => {
+      await getProfile(context.database);
+      return [];
+    });
+    await deleteOrphanFiles(context);
+    expect(listDirectory).toHaveBeenCalledWith('files');
   });
 
   test('deletes an old shared file', async () => {

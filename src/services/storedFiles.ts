@@ -10,8 +10,11 @@ export const FILES_DIRECTORY = 'files';
 
 /** Room for the database to commit, and for a photo whose size is not known in advance. */
 const FREE_SPACE_MARGIN_BYTES = 20 * 1024 * 1024;
-/** A younger file may belong to a save that has not committed, or to an open share sheet. */
+/** A younger file may belong to a picker's result or to an open share sheet. */
 const MINIMUM_ORPHAN_AGE_MS = 60 * 60 * 1000;
+
+/** The files of saves in progress. Age does not protect them: iOS copies a file with its date. */
+const uncommittedPaths = new Set<string>();
 
 export interface NewFile {
   extension: 'jpg' | 'png' | 'pdf';
@@ -62,12 +65,15 @@ export async function saveFilesWithRecords<Result>(
       await assertFreeSpace(device.fileStore, file.sizeBytes ?? 0);
       const path = `${FILES_DIRECTORY}/${device.createId()}.${file.extension}`;
       paths.push(path);
+      uncommittedPaths.add(path);
       await file.write(path);
     }
     result = await database.runTransaction((session) => writeRecords(session, paths));
   } catch (error) {
     await deleteFiles(device.fileStore, paths);
     throw error;
+  } finally {
+    paths.forEach((path) => uncommittedPaths.delete(path));
   }
   await deleteReleasedFiles(context);
   return result;
@@ -93,15 +99,19 @@ export async function deleteOrphanFiles(context: ServiceContext): Promise<void> 
 }
 
 /** Deletes the stored files that no row refers to and that were last modified before `cutoffMs`. */
-export function deleteUnreferencedFiles(context: ServiceContext, cutoffMs: number): Promise<void> {
+export async function deleteUnreferencedFiles(
+  context: ServiceContext,
+  cutoffMs: number,
+): Promise<void> {
   const { fileStore } = context.device;
+  // Listing years of photos takes seconds, so it must not hold the database queue.
+  const paths = await listPathsBefore(fileStore, FILES_DIRECTORY, cutoffMs);
   // The transaction holds the queue, so a restore cannot adopt a file that is about to go.
-  return context.database.runTransaction(async (session) => {
-    const paths = await listPathsBefore(fileStore, FILES_DIRECTORY, cutoffMs);
+  await context.database.runTransaction(async (session) => {
     const referencedPaths = new Set(await listReferencedPaths(session));
     await deleteFiles(
       fileStore,
-      paths.filter((path) => !referencedPaths.has(path)),
+      paths.filter((path) => !referencedPaths.has(path) && !uncommittedPaths.has(path)),
     );
   });
 }

@@ -21,6 +21,17 @@ test('the app uses the stored language', async () => {
   expect(screen.getByRole('tab', { name: 'Kunden' })).toBeOnTheScreen();
 });
 
+test('a recreated activity keeps the open database connection', async () => {
+  const { device } = await createTestContext();
+  const openDatabase = jest.spyOn(device.sqlDriver, 'openDatabase');
+  render(<App device={device} />);
+  await screen.findByRole('tab', { name: 'Today' });
+  screen.unmount();
+  render(<App device={device} />);
+  await screen.findByRole('tab', { name: 'Today' });
+  expect(openDatabase).toHaveBeenCalledTimes(1);
+});
+
 describe('when the database cannot open', () => {
   beforeEach(async () => {
     const { device } = await createTestContext();

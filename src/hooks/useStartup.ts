@@ -15,12 +15,17 @@ type StartupState =
   | { status: 'failed'; error: unknown }
   | { status: 'ready'; context: ServiceContext; queryClient: QueryClient };
 
+// Android can recreate the activity, which mounts the app again in the same runtime. A second
+// connection would not see the first one's changes, and the two would lock each other out.
+const startups = new WeakMap<DeviceAdapters, Promise<StartupState>>();
+
 async function startApp(device: DeviceAdapters): Promise<StartupState> {
   try {
     const context = await openServiceContext(device);
     await connectProfileStore(context);
     return { status: 'ready', context, queryClient: createQueryClient(context.database) };
   } catch (error) {
+    startups.delete(device);
     setLanguage(selectLanguage(device.shell.getLocale().languageTags));
     return { status: 'failed', error };
   }
@@ -31,7 +36,9 @@ export function useStartup(device: DeviceAdapters): StartupState & { retry(): vo
   const [attemptCount, setAttemptCount] = useState(1);
 
   useEffect(() => {
-    void startApp(device).then(setState);
+    const startup = startups.get(device) ?? startApp(device);
+    startups.set(device, startup);
+    void startup.then(setState);
   }, [device, attemptCount]);
 
   function retry() {

@@ -42,6 +42,9 @@ import { ScreenErrorBoundary } from './ScreenErrorBoundary';
 
 const Stack = createNativeStackNavigator<StackRoutes>();
 
+// From iOS 26 a swipe anywhere goes back, which would take over a screen's own horizontal drag.
+const EDGE_SWIPE_ONLY = { fullScreenGestureEnabled: false };
+
 /** `getComponent` and inline requires leave a screen unevaluated until it opens. */
 export function RootStack() {
   return (
@@ -50,7 +53,7 @@ export function RootStack() {
       screenLayout={({ children }) => <ScreenErrorBoundary>{children}</ScreenErrorBoundary>}
     >
       <Stack.Screen name="Tabs" component={MainTabs} />
-      <Stack.Screen name="Calendar" getComponent={() => CalendarScreen} />
+      <Stack.Screen name="Calendar" getComponent={() => CalendarScreen} options={EDGE_SWIPE_ONLY} />
       <Stack.Screen name="PlanEditor" getComponent={() => PlanEditorScreen} />
       <Stack.Screen name="ReminderEditor" getComponent={() => ReminderEditorScreen} />
       <Stack.Screen name="Customer" getComponent={() => CustomerScreen} />
@@ -59,7 +62,11 @@ export function RootStack() {
       <Stack.Screen name="System" getComponent={() => SystemScreen} />
       <Stack.Screen name="SystemEditor" getComponent={() => SystemEditorScreen} />
       <Stack.Screen name="Archive" getComponent={() => ArchiveScreen} />
-      <Stack.Screen name="FileViewer" getComponent={() => FileViewerScreen} />
+      <Stack.Screen
+        name="FileViewer"
+        getComponent={() => FileViewerScreen}
+        options={EDGE_SWIPE_ONLY}
+      />
       <Stack.Screen name="NewJob" getComponent={() => NewJobScreen} />
       <Stack.Screen name="Job" getComponent={() => JobScreen} />
       <Stack.Screen name="JobHistory" getComponent={() => JobHistoryScreen} />
@@ -83,7 +90,7 @@ export function RootStack() {
       <Stack.Screen name="Quotes" getComponent={() => QuotesScreen} />
       <Stack.Screen name="QuoteEditor" getComponent={() => QuoteEditorScreen} />
       <Stack.Screen name="Library" getComponent={() => LibraryScreen} />
-      <Stack.Screen name="Manual" getComponent={() => ManualScreen} />
+      <Stack.Screen name="Manual" getComponent={() => ManualScreen} options={EDGE_SWIPE_ONLY} />
       <Stack.Screen name="ManualPhotos" getComponent={() => ManualPhotosScreen} />
       <Stack.Screen name="Backup" getComponent={() => BackupScreen} />
       <Stack.Screen name="Spreadsheets" getComponent={() => SpreadsheetsScreen} />

@@ -5,6 +5,7 @@ import { Keyboard } from 'react-native';
 import type { Dialog } from '@/stores/dialogStore';
 
 import { Button } from '../Button';
+import { Stack } from '../Stack';
 import { ChoiceList } from './ChoiceList';
 import { DialogFrame } from './DialogFrame';
 import { PromptForm } from './PromptForm';
@@ -18,8 +19,27 @@ export function QueuedDialog({ dialog }: { dialog: Dialog }) {
     if (kind !== 'prompt') Keyboard.dismiss();
   }, [kind]);
 
-  return (
-    <DialogFrame {...options} onDismiss={dismiss}>
+  const dismissButton =
+    kind === 'alert' ? (
+      <Button label={t('common.ok')} onPress={dismiss} />
+    ) : (
+      <Button label={cancelLabel} variant="secondary" onPress={dismiss} />
+    );
+
+  // Above the keyboard a pinned Cancel would leave too little room for the field.
+  if (kind === 'prompt') {
+    return (
+      <DialogFrame {...options} onDismiss={dismiss}>
+        <Stack gap="sm">
+          <PromptForm {...options} onSubmit={settle} />
+          {dismissButton}
+        </Stack>
+      </DialogFrame>
+    );
+  }
+
+  const actions = (
+    <>
       {kind === 'confirm' && (
         <Button
           label={options.confirmLabel}
@@ -27,13 +47,12 @@ export function QueuedDialog({ dialog }: { dialog: Dialog }) {
           onPress={() => settle(true)}
         />
       )}
+      {dismissButton}
+    </>
+  );
+  return (
+    <DialogFrame {...options} onDismiss={dismiss} actions={actions}>
       {kind === 'choice' && <ChoiceList {...options} onChoose={settle} />}
-      {kind === 'prompt' && <PromptForm {...options} onSubmit={settle} />}
-      {kind === 'alert' ? (
-        <Button label={t('common.ok')} onPress={dismiss} />
-      ) : (
-        <Button label={cancelLabel} variant="secondary" onPress={dismiss} />
-      )}
     </DialogFrame>
   );
 }

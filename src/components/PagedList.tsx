@@ -29,7 +29,11 @@ export function PagedList<Item extends { id: string }>(props: PagedListProps<Ite
 
   if (items.length === 0 || query.error) {
     return (
-      <ScrollView contentContainerStyle={styles.emptyContent} keyboardShouldPersistTaps="handled">
+      <ScrollView
+        contentContainerStyle={styles.emptyContent}
+        keyboardShouldPersistTaps="handled"
+        keyboardDismissMode="on-drag"
+      >
         {headerView}
         <QueryContent query={query}>{() => emptyState}</QueryContent>
       </ScrollView>

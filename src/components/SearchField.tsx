@@ -1,9 +1,10 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, TextInput } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { MAXIMUM_LINE_LENGTH } from '@/domain/textLimits';
 import { fontFamilies, radius, sizes, spacing, useTheme } from '@/theme';
 
+import { AppTextInput } from './AppTextInput';
 import { Icon } from './Icon';
 import { IconButton } from './IconButton';
 import { Row } from './Row';
@@ -30,7 +31,7 @@ export function SearchField({ isOnHeader = false, ...inputProps }: SearchFieldPr
       ]}
     >
       <Icon name="search" size={20} color={hintColor} />
-      <TextInput
+      <AppTextInput
         {...inputProps}
         role="searchbox"
         aria-label={inputProps.placeholder}

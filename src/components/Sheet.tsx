@@ -1,6 +1,6 @@
-import type { ReactNode } from 'react';
+import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Modal, Pressable, ScrollView, View } from 'react-native';
+import { Modal, Pressable, View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -10,6 +10,8 @@ import { createStyles, radius, spacing } from '@/theme';
 import { AppText } from './AppText';
 import { IconButton } from './IconButton';
 import { Row } from './Row';
+import { SheetContext } from './sheetContext';
+import { SheetScrollView } from './SheetScrollView';
 
 interface SheetProps {
   title: string;
@@ -28,6 +30,7 @@ export function Sheet({ title, onClose, children, isFullHeight = false }: SheetP
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const isMotionReduced = useReducedMotion();
+  const [isShown, setIsShown] = useState(false);
   return (
     <Modal
       transparent
@@ -35,6 +38,7 @@ export function Sheet({ title, onClose, children, isFullHeight = false }: SheetP
       navigationBarTranslucent
       animationType={isMotionReduced ? 'none' : 'fade'}
       aria-label={title}
+      onShow={() => setIsShown(true)}
       onRequestClose={onClose}
     >
       <KeyboardAvoidingView behavior="padding" style={styles.overlay}>
@@ -58,17 +62,9 @@ export function Sheet({ title, onClose, children, isFullHeight = false }: SheetP
             />
           </Row>
           {isFullHeight ? (
-            children
+            <SheetContext value={{ isShown }}>{children}</SheetContext>
           ) : (
-            <ScrollView
-              keyboardShouldPersistTaps="handled"
-              contentContainerStyle={[
-                styles.content,
-                { paddingBottom: insets.bottom + spacing.lg },
-              ]}
-            >
-              {children}
-            </ScrollView>
+            <SheetScrollView isShown={isShown}>{children}</SheetScrollView>
           )}
         </View>
       </KeyboardAvoidingView>
@@ -86,5 +82,4 @@ const useStyles = createStyles(({ colors }) => ({
   },
   fullHeight: { flex: 1 },
   titleRow: { paddingLeft: spacing.lg, paddingRight: spacing.sm, paddingVertical: spacing.sm },
-  content: { gap: spacing.md, paddingHorizontal: spacing.lg },
 }));

@@ -1,37 +1,47 @@
-import { type ReactNode, type Ref, useState } from 'react';
-import { TextInput, type TextInputProps } from 'react-native';
+import { type ReactNode, useContext, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { TextInputProps } from 'react-native';
 import { KeyboardController } from 'react-native-keyboard-controller';
 
 import { createStyles, fontFamilies, spacing, useTheme } from '@/theme';
 
+import { AppTextInput, type AppTextInputProps } from '../AppTextInput';
+import { SheetContext } from '../sheetContext';
 import { FIELD_HEIGHT, FieldFrame, type FieldLabelProps } from './FieldFrame';
 
-export interface TextFieldProps extends FieldLabelProps, TextInputProps {
-  ref?: Ref<TextInput>;
+export interface TextFieldProps extends FieldLabelProps, AppTextInputProps {
   leading?: ReactNode;
   trailing?: ReactNode;
 }
 
-/** The return key moves to the next field. Give the last field `returnKeyType="done"`. */
+const NEXT_FIELD_PROPS: TextInputProps = {
+  returnKeyType: 'next',
+  submitBehavior: 'submit',
+  onSubmitEditing: () => KeyboardController.setFocusTo('next'),
+};
+
+/** On a screen, the return key moves to the next field. Give the last field `returnKeyType="done"`. */
 export function TextField(props: TextFieldProps) {
   const { label, hint, error, leading, trailing, style, onFocus, onBlur, ...inputProps } = props;
+  const { t } = useTranslation();
   const styles = useStyles();
   const { colors, isDark } = useTheme();
   const [isFocused, setIsFocused] = useState(false);
-  const nextFieldProps: TextInputProps = {
-    returnKeyType: 'next',
-    submitBehavior: 'submit',
-    onSubmitEditing: () => KeyboardController.setFocusTo('next'),
-  };
+  // On Android `setFocusTo` does not see a modal's inputs, and would focus one behind the sheet.
+  const isInSheet = useContext(SheetContext) !== null;
+  const movesToNextField = !isInSheet && !inputProps.multiline && !inputProps.returnKeyType;
 
   return (
     <FieldFrame label={label} hint={hint} error={error} isFocused={isFocused}>
       {leading}
-      <TextInput
+      <AppTextInput
         aria-label={label}
         placeholderTextColor={colors.textSecondary}
         keyboardAppearance={isDark ? 'dark' : 'light'}
-        {...(!inputProps.multiline && !inputProps.returnKeyType && nextFieldProps)}
+        returnKeyType={inputProps.multiline ? undefined : 'done'}
+        // The button above iOS's number pads is otherwise always in English.
+        inputAccessoryViewButtonLabel={t(movesToNextField ? 'common.next' : 'common.done')}
+        {...(movesToNextField && NEXT_FIELD_PROPS)}
         {...inputProps}
         onFocus={(event) => {
           setIsFocused(true);

@@ -20,20 +20,22 @@ const MINIMUM_DATE = '0000-01-01';
 /**
  * The plans' own dates, the statutory dates that precede a manual service, and the rechecks, as
  * the table `due_dates`. It takes the six values of `buildParameters`. `kind` is NULL for a plan's
- * own date, which keeps those rows within their index.
+ * own date, which keeps those rows within their index. Naming `systems` also reloads a screen when
+ * a system edit moves a date through its trigger.
  */
 const WITH_DUE_DATES = `
   WITH due_dates AS (
-    SELECT system_id, next_due AS due_date, NULL AS kind, NULL AS job_id, NULL AS earliest_date
+    SELECT customer_id, system_id, next_due AS due_date,
+      NULL AS kind, NULL AS job_id, NULL AS earliest_date
     FROM plans WHERE ?4 AND active = 1 AND next_due BETWEEN ?1 AND ?2
     UNION ALL
-    SELECT system_id, leak_check_due, 'leakCheck', NULL, NULL
+    SELECT customer_id, system_id, leak_check_due, 'leakCheck', NULL, NULL
     FROM plans INDEXED BY early_leak_checks_by_due_date
     WHERE ?4 AND ?5 AND active = 1 AND leak_check_due < next_due
       AND leak_check_due BETWEEN ?1 AND ?2
     UNION ALL
-    SELECT system_id, scheduled_for, 'leakRecheck', id, earliest_date
-    FROM jobs
+    SELECT customer_id, system_id, scheduled_for, 'leakRecheck', jobs.id, earliest_date
+    FROM jobs CROSS JOIN systems ON systems.id = system_id
     WHERE ?5 AND status IN ('planned', 'inProgress') AND earliest_date IS NOT NULL
       AND scheduled_for >= ?1 AND iif(?6, earliest_date, scheduled_for) <= ?2
   )`;
@@ -84,11 +86,8 @@ export async function listDueGroups(
   // One JSON column costs the driver far less than a column for each field.
   const rows = await session.queryRows<{ groupJson: string }>(
     `${WITH_DUE_DATES},
-     due_items AS MATERIALIZED (
-       SELECT due_dates.*, customer_id FROM due_dates CROSS JOIN systems ON systems.id = system_id
-     ),
      page AS (
-       SELECT customer_id, min(due_date) AS first_due_date FROM due_items
+       SELECT customer_id, min(due_date) AS first_due_date FROM due_dates
        GROUP BY customer_id
        ORDER BY first_due_date, (SELECT sort_key FROM customers WHERE id = customer_id), customer_id
        LIMIT ?7 OFFSET ?8
@@ -99,7 +98,7 @@ export async function listDueGroups(
        'firstDueDate', first_due_date,
        'items', json((
          SELECT json_group_array(${DUE_ITEM_JSON} ORDER BY due_date, systems.sort_key)
-         FROM due_items AS due_dates ${JOIN_ITEM_DETAILS}
+         FROM due_dates ${JOIN_ITEM_DETAILS}
          WHERE due_dates.customer_id = page.customer_id))
      ) AS groupJson
      FROM page CROSS JOIN customers ON customers.id = page.customer_id
@@ -119,7 +118,7 @@ export async function listDayDueItems(
     `${WITH_DUE_DATES}
      SELECT ${DUE_ITEM_JSON} AS item, customers.name AS customerName
      FROM due_dates ${JOIN_ITEM_DETAILS}
-     CROSS JOIN customers ON customers.id = customer_id
+     CROSS JOIN customers ON customers.id = due_dates.customer_id
      ORDER BY customers.sort_key, systems.sort_key, systems.id LIMIT ?7 OFFSET ?8`,
     [...buildParameters(scope, { firstDate: date, lastDate: date }), limit, offset],
   );
@@ -133,10 +132,8 @@ export function countDueItemsByDate(
   lastDate: CalendarDate,
   firstDate: CalendarDate = MINIMUM_DATE,
 ): Promise<{ date: CalendarDate; count: number }[]> {
-  // Naming `systems` reloads the counts when a system edit moves a date through its trigger.
   return session.queryRows(
-    `${WITH_DUE_DATES} SELECT due_date AS date, count(*) AS count
-     FROM due_dates CROSS JOIN systems ON systems.id = system_id GROUP BY due_date`,
+    `${WITH_DUE_DATES} SELECT due_date AS date, count(*) AS count FROM due_dates GROUP BY due_date`,
     buildParameters(scope, { firstDate, lastDate }),
   );
 }

@@ -14,6 +14,7 @@ import {
 /** What a new plan takes from its system and that system's closed jobs. */
 export interface PlanBasis {
   systemId: string;
+  customerId: string;
   statutoryIntervalMonths: number | null;
   recordedServiceDate: CalendarDate | null;
   recordedLeakCheckDate: CalendarDate | null;
@@ -35,7 +36,8 @@ const PLAN_COLUMNS = buildSelectList('plans', [
 ] satisfies (keyof Plan)[]);
 
 const SELECT_PLAN_BASIS = `
-  SELECT systems.id AS systemId, leak_check_interval_months AS statutoryIntervalMonths,
+  SELECT systems.id AS systemId, customer_id AS customerId,
+    leak_check_interval_months AS statutoryIntervalMonths,
     (SELECT max(done_date) FROM jobs
      WHERE system_id = systems.id AND kind = 'service') AS recordedServiceDate,
     (SELECT max(done_date) FROM jobs
@@ -96,6 +98,7 @@ export function insertPlan(
   return insertRecord(session, 'plans', {
     ...resolveSchedule(basis, fields, startDate),
     systemId: basis.systemId,
+    customerId: basis.customerId,
     statutoryIntervalMonths: basis.statutoryIntervalMonths,
     lastLeakCheckDate: basis.recordedLeakCheckDate ?? fields.lastLeakCheckDate,
     startDate,

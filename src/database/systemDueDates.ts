@@ -11,7 +11,8 @@ export async function getSystemDueDates(
   const rows = await session.queryRows<{ systemId: string; dueDate: CalendarDate }>(
     `SELECT system_id AS systemId,
        iif(? AND leak_check_due < next_due, leak_check_due, next_due) AS dueDate
-     FROM systems JOIN plans ON system_id = systems.id WHERE customer_id = ? AND active = 1`,
+     FROM systems JOIN plans ON system_id = systems.id
+     WHERE systems.customer_id = ? AND active = 1`,
     [Number(showsStatutoryDates), customerId],
   );
   return new Map(rows.map(({ systemId, dueDate }) => [systemId, dueDate]));

@@ -5,6 +5,8 @@ import { RECORD_COLUMNS } from './recordColumns';
 export const PLANS_SCHEMA = `
 CREATE TABLE plans (${RECORD_COLUMNS},
   system_id TEXT NOT NULL UNIQUE REFERENCES systems ON DELETE CASCADE,
+  -- systems.customer_id, which never changes. With it Today pages through the indexes alone.
+  customer_id TEXT NOT NULL,
   mode TEXT NOT NULL CHECK (mode IN ('manual', 'fgas')),
   interval_months INTEGER NOT NULL CHECK (interval_months > 0),
   active INTEGER NOT NULL,
@@ -22,8 +24,9 @@ CREATE TABLE plans (${RECORD_COLUMNS},
     END) VIRTUAL,
   next_due TEXT AS (iif(mode = 'fgas', leak_check_due, next_service_date)) VIRTUAL
 ) STRICT;
-CREATE INDEX active_plans_by_due_date ON plans (next_due, system_id) WHERE active = 1;
-CREATE INDEX early_leak_checks_by_due_date ON plans (leak_check_due, system_id)
+CREATE INDEX active_plans_by_due_date ON plans (next_due, customer_id, system_id)
+  WHERE active = 1;
+CREATE INDEX early_leak_checks_by_due_date ON plans (leak_check_due, customer_id, system_id)
   WHERE active = 1 AND leak_check_due < next_due;
 
 CREATE TRIGGER plans_follow_statutory_interval

@@ -7,6 +7,14 @@ import { captureJobSnapshot } from '@/services/jobSnapshot';
 import { startJob } from '@/services/startJob';
 
 export const CHECKED_ITEM = { text: 'Clean the condenser', status: 'checked', faultNote: '' };
+export const MOVEMENT = {
+  direction: 'added',
+  refrigerantCode: 'R-404A',
+  quantityKg: '1',
+  origin: 'virgin',
+  facility: '',
+  cylinderNumber: '',
+};
 
 /**
  * Inserts a closed job without moving plans or stock, and gives its id. `overrides` takes any
@@ -20,6 +28,7 @@ export function addClosedJob({ database }, systemId, overrides = {}) {
     const { logoPath, snapshot } = await captureJobSnapshot(session, system, {
       parts: [],
       nextDue: null,
+      recheckDue: null,
     });
     const jobId = await insertJob(session, {
       systemId,

@@ -60,7 +60,6 @@ async function addPhotosPartsAndSignature(context: ServiceContext, jobId: string
     maxLongEdgePx: 480,
   });
   const pngBase64 = await device.fileStore.readBase64(targetPath);
-  await signJob(context, jobId, { pngBase64, signerName: 'Shop manager' });
 
   await database.runTransaction(async (session) => {
     for (const code of USED_PART_CODES) {
@@ -71,6 +70,7 @@ async function addPhotosPartsAndSignature(context: ServiceContext, jobId: string
       await addJobPart(session, jobId, part.id, '1');
     }
   });
+  await signJob(context, jobId, { pngBase64, signerName: 'Shop manager' });
 }
 
 async function addClosedJob(context: ServiceContext, demoJob: DemoJob) {

@@ -2,7 +2,7 @@ import { type JobPhoto, MAXIMUM_JOB_PHOTO_COUNT } from '@/domain/job';
 import { LocalizedError } from '@/i18n/errors';
 
 import type { Session } from './connection';
-import { assertJobOpen } from './jobs';
+import { beginJobEdit } from './jobs';
 import { deleteRecord, insertRecord, queryCount } from './records';
 
 export function listJobPhotos(session: Session, jobId: string): Promise<JobPhoto[]> {
@@ -18,7 +18,7 @@ export async function insertJobPhoto(
   kind: JobPhoto['kind'],
   path: string,
 ): Promise<string> {
-  await assertJobOpen(session, jobId);
+  await beginJobEdit(session, jobId);
   const photoCount = await queryCount(
     session,
     'SELECT count(*) AS count FROM job_photos WHERE job_id = ?',
@@ -33,7 +33,7 @@ export async function insertJobPhoto(
 }
 
 export async function deleteJobPhoto(session: Session, jobId: string, id: string): Promise<void> {
-  await assertJobOpen(session, jobId);
+  await beginJobEdit(session, jobId);
   await deleteRecord(session, 'job_photos', id);
 }
 

@@ -1,12 +1,4 @@
-import type { CalendarDate } from '@/domain/calendarDate';
-import type {
-  Job,
-  JobDraft,
-  JobKind,
-  JobReadings,
-  LeakCheckMethod,
-  LeakCheckResult,
-} from '@/domain/job';
+import type { Job, JobDraft, JobKind, LeakCheckMethod, LeakCheckResult } from '@/domain/job';
 import { LocalizedError } from '@/i18n/errors';
 
 import type { Session } from './connection';
@@ -113,33 +105,48 @@ export async function getJob(session: Session, id: string): Promise<Job> {
   return job;
 }
 
-/** Call inside the transaction that writes to a job or to one of its child tables. */
-export async function assertJobOpen(session: Session, id: string): Promise<void> {
-  const sql = `SELECT id FROM jobs WHERE id = ? AND ${OPEN_JOB_CONDITION}`;
-  if (await queryFirstRow(session, sql, [id])) return;
-  throw new LocalizedError(`job id=${id} is not open`, 'jobs.errors.notOpen');
+async function getOpenJobState(session: Session, id: string) {
+  const state = await queryFirstRow<Pick<Job, 'status' | 'signaturePath'>>(
+    session,
+    `SELECT status, signature_path AS signaturePath FROM jobs
+     WHERE id = ? AND ${OPEN_JOB_CONDITION}`,
+    [id],
+  );
+  if (!state) throw new LocalizedError(`job id=${id} is not open`, 'jobs.errors.notOpen');
+  return state;
 }
 
+/**
+ * Call inside the transaction that changes a job's content, in its row or in a child table. Throws
+ * unless the job is open and unsigned. A planned job starts here, so viewing it leaves it planned.
+ */
+export async function beginJobEdit(session: Session, id: string): Promise<void> {
+  const { status, signaturePath } = await getOpenJobState(session, id);
+  if (signaturePath !== null) {
+    throw new LocalizedError(`job id=${id} is signed`, 'jobs.errors.signed');
+  }
+  if (status !== 'planned') return;
+  const startedAt = new Date().toISOString();
+  await updateRecord(session, 'jobs', id, { status: 'inProgress', startedAt });
+}
+
+/** For signing, closing and cancelling. `saveJobDraft` changes the content. */
 export async function updateOpenJob(
   session: Session,
   id: string,
   changes: JobChanges,
 ): Promise<void> {
-  await assertJobOpen(session, id);
+  await getOpenJobState(session, id);
   await updateRecord(session, 'jobs', id, serializeJob(changes));
 }
 
-/** A planned job starts with its first change, so that viewing it leaves it planned. */
 export async function saveJobDraft(
   session: Session,
   id: string,
   changes: Partial<JobDraft>,
 ): Promise<void> {
-  await updateOpenJob(session, id, changes);
-  await session.runStatement(
-    `UPDATE jobs SET status = 'inProgress', started_at = ? WHERE id = ? AND status = 'planned'`,
-    [new Date().toISOString(), id],
-  );
+  await beginJobEdit(session, id);
+  await updateRecord(session, 'jobs', id, serializeJob(changes));
 }
 
 export async function listOpenSystemJobs(session: Session, systemId: string): Promise<Job[]> {
@@ -164,20 +171,4 @@ export async function findLastTemplateId(
     [systemId, kind],
   );
   return row?.templateId ?? null;
-}
-
-/** The readings of the system's latest closed job that has any. */
-export async function findLastReadings(
-  session: Session,
-  systemId: string,
-): Promise<{ doneDate: CalendarDate; readings: JobReadings } | null> {
-  const row = await queryFirstRow<{ doneDate: CalendarDate; readings: string }>(
-    session,
-    `SELECT done_date AS doneDate, readings FROM jobs
-     WHERE system_id = ? AND done_date IS NOT NULL AND EXISTS (
-       SELECT 1 FROM json_each(readings) WHERE key <> 'atmosphericBar' AND value IS NOT NULL)
-     ORDER BY done_date DESC, done_at DESC LIMIT 1`,
-    [systemId],
-  );
-  return row && { doneDate: row.doneDate, readings: JSON.parse(row.readings) };
 }

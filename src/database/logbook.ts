@@ -100,7 +100,8 @@ export function listRefrigerantTotals(session: Session): Promise<RefrigerantTota
        ${buildKilogramSum("direction = 'added' AND origin = 'recycled'")} AS recycledKg,
        ${buildKilogramSum("direction = 'added' AND origin = 'reclaimed'")} AS reclaimedKg,
        ${buildKilogramSum("direction = 'recovered'")} AS recoveredKg
-     FROM refrigerant_movements CROSS JOIN jobs ON jobs.id = job_id WHERE done_date IS NOT NULL
+     FROM refrigerant_movements CROSS JOIN jobs INDEXED BY done_dates_by_job ON jobs.id = job_id
+     WHERE done_date IS NOT NULL
      GROUP BY year, refrigerant_code ORDER BY year DESC, addedKg DESC, refrigerant_code`,
   );
 }

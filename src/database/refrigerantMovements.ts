@@ -1,10 +1,10 @@
 import type { RefrigerantMovement } from '@/domain/job';
 
 import type { Session } from './connection';
-import { assertJobOpen } from './jobs';
+import { beginJobEdit } from './jobs';
 import { buildSelectList, deleteRecord, insertRecord, updateRecord } from './records';
 
-export const MOVEMENT_COLUMNS = buildSelectList('refrigerant_movements', [
+const MOVEMENT_COLUMNS = buildSelectList('refrigerant_movements', [
   'id',
   'direction',
   'refrigerantCode',
@@ -30,7 +30,7 @@ export async function saveRefrigerantMovement(
   jobId: string,
   { id, ...fields }: Omit<RefrigerantMovement, 'id'> & { id?: string },
 ): Promise<void> {
-  await assertJobOpen(session, jobId);
+  await beginJobEdit(session, jobId);
   if (id) await updateRecord(session, 'refrigerant_movements', id, fields);
   else await insertRecord(session, 'refrigerant_movements', { ...fields, jobId });
 }
@@ -40,7 +40,7 @@ export async function deleteRefrigerantMovement(
   jobId: string,
   id: string,
 ): Promise<void> {
-  await assertJobOpen(session, jobId);
+  await beginJobEdit(session, jobId);
   await deleteRecord(session, 'refrigerant_movements', id);
 }
 

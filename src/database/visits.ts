@@ -9,6 +9,7 @@ import {
   queryFirstRow,
   updateRecord,
 } from './records';
+import { insertJobCopies } from './visitJobCopies';
 
 type VisitRow = Omit<Visit, 'entries' | 'snapshot'> & { snapshot: string | null };
 
@@ -147,4 +148,5 @@ export async function markVisitFinished(
      WHERE visit_id = ?`,
     [id],
   );
+  await insertJobCopies(session, await listVisitEntries(session, id));
 }

@@ -1,3 +1,4 @@
+import { hasFault } from '@/domain/checklist';
 import type { ChecklistItem } from '@/domain/job';
 
 import { type Html, html, type HtmlContent } from './html';
@@ -22,13 +23,9 @@ const MARK_SHAPES: Record<ItemOutcome, Html> = {
   notApplicable: html`<path d="M3 8h10" stroke="currentColor" stroke-width="1.5" />`,
 };
 
-function getOutcome({ status, faultNote }: ChecklistItem): ItemOutcome {
-  if (status !== 'checked') return 'notApplicable';
-  return faultNote.trim() === '' ? 'checked' : 'fault';
-}
-
-export function listFaults(checklist: ChecklistItem[]): ChecklistItem[] {
-  return checklist.filter((item) => getOutcome(item) === 'fault');
+function getOutcome(item: ChecklistItem): ItemOutcome {
+  if (hasFault(item)) return 'fault';
+  return item.status === 'checked' ? 'checked' : 'notApplicable';
 }
 
 /** `null` for a job without a checklist, which says nothing about faults. */
@@ -37,7 +34,7 @@ export function describeChecklist(
   { t }: DocumentLocale,
 ): string | null {
   if (checklist.every((item) => getOutcome(item) === 'notApplicable')) return null;
-  const count = listFaults(checklist).length;
+  const count = checklist.filter(hasFault).length;
   return count === 0 ? t('documents.report.noFaults') : t('documents.report.faultCount', { count });
 }
 

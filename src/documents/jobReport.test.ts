@@ -1,3 +1,4 @@
+import { closeJob } from '@/services/closeJob';
 import { updateCustomer } from '@/database/customers';
 import { updateProfile } from '@/database/profile';
 import { findSystem, updateSystem } from '@/database/systems';
@@ -15,7 +16,7 @@ import {
   extractText,
   printHtml,
 } from '../../test/documentBuilders';
-import { addClosedJob } from '../../test/jobBuilders';
+import { addAnsweredJob, addClosedJob, createLeakCheck } from '../../test/jobBuilders';
 import { addCustomer, addSystem, createTestContext, setCurrentTime } from '../../test/testContext';
 
 const FULL_JOB = {
@@ -135,4 +136,13 @@ test('has the same content after the customer, system, business, logo and date c
   setCurrentTime('2031-06-01T12:00');
 
   expect(await printHtml(context, loadReport)).toBe(expectedHtml);
+});
+
+test('a repaired leak prints the last day for its recheck', async () => {
+  const context = await createTestContext({ isPro: true });
+  const leakCheck = createLeakCheck('leakRepaired');
+  const jobId = await addAnsweredJob(context, await addSystem(context), { leakCheck });
+  await closeJob(context, jobId, new Date('2027-01-31T15:00'));
+  const text = extractText(await printHtml(context, createJobReportLoader(jobId)));
+  expect(text).toContain('Recheck by Leak repaired 28 Feb 2027');
 });

@@ -1,5 +1,6 @@
+import type { ClosedJob } from '@/domain/job';
+
 import { joinDetails, renderHighlights, renderSummary } from './blocks';
-import type { ClosedJob } from './closedJob';
 import { buildDocument } from './frame';
 import { listJobHighlights, renderJobSections } from './jobSections';
 import { buildCustomerPanel, buildSystemPanel } from './panels';

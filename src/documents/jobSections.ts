@@ -1,17 +1,24 @@
-import type { JobPhoto, LeakCheckRecord, RefrigerantMovement, UsedPart } from '@/domain/job';
+import type { ClosedJob, JobPhoto, RefrigerantMovement, UsedPart } from '@/domain/job';
 import { listLeakCheckFacts } from '@/i18n/logbookTexts';
 
 import { type Fact, renderDetail, renderTextSection } from './blocks';
 import { describeChecklist, renderChecklist } from './checklistSection';
-import type { ClosedJob } from './closedJob';
 import { html, type HtmlContent } from './html';
 import { renderPhotoRows } from './photoSection';
 import type { DocumentLocale } from './printableDocument';
 import { renderReadings } from './readingsSection';
 import { renderTableSection } from './table';
 
-function renderLeakCheck(leakCheck: LeakCheckRecord, { t }: DocumentLocale): HtmlContent {
-  const facts = listLeakCheckFacts(leakCheck, t).filter(({ value }) => value);
+function renderLeakCheck(
+  { leakCheck, snapshot }: ClosedJob,
+  { t, formats }: DocumentLocale,
+): HtmlContent {
+  if (!leakCheck) return null;
+  const recheckFact = {
+    label: t('documents.leakCheck.recheckDue'),
+    value: snapshot.recheckDue && formats.formatDate(snapshot.recheckDue),
+  };
+  const facts = [...listLeakCheckFacts(leakCheck, t), recheckFact].filter(({ value }) => value);
   return renderTableSection(t('documents.leakCheck.title'), {
     columns: [
       { title: t('documents.leakCheck.result'), widthPercent: 20 },
@@ -86,7 +93,7 @@ export function renderJobSections(
   return [
     renderChecklist(job.checklist, locale),
     renderReadings(job.readings, locale),
-    job.leakCheck && renderLeakCheck(job.leakCheck, locale),
+    renderLeakCheck(job, locale),
     renderMovements(job.movements, locale),
     renderParts(job.snapshot.parts, locale),
     renderTextSection(locale.t('documents.report.notes'), job.notes),

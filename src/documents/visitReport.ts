@@ -1,4 +1,6 @@
 import type { CalendarDate } from '@/domain/calendarDate';
+import { hasFault } from '@/domain/checklist';
+import type { ClosedJob } from '@/domain/job';
 import type { Visit, VisitEntry, VisitSnapshot } from '@/domain/visit';
 import { describeMovement } from '@/i18n/logbookTexts';
 
@@ -10,8 +12,7 @@ import {
   renderNote,
   renderSummary,
 } from './blocks';
-import { describeChecklist, listFaults } from './checklistSection';
-import type { ClosedJob } from './closedJob';
+import { describeChecklist } from './checklistSection';
 import { buildDocument, renderTitleBlock } from './frame';
 import { type Html, html, type HtmlContent } from './html';
 import { listJobHighlights, renderJobSections } from './jobSections';
@@ -25,7 +26,7 @@ import { renderTableSection } from './table';
 export const MAXIMUM_VISIT_PHOTO_COUNT = 120;
 
 interface ReportedEntry extends VisitEntry {
-  /** `null` if the entry was skipped, or if its system has been deleted. */
+  /** `null` if the entry was skipped. */
   job: ClosedJob | null;
 }
 
@@ -52,7 +53,7 @@ function listVisitHighlights(
 ): Fact[] {
   const { t, formats } = locale;
   const done = visit.entries.filter(({ status }) => status === 'done').length;
-  const faults = jobs.flatMap(({ checklist }) => listFaults(checklist));
+  const faults = jobs.flatMap(({ checklist }) => checklist.filter(hasFault));
   const leakChecks = jobs.flatMap(({ leakCheck }) => leakCheck ?? []);
   const leaks = leakChecks.filter(({ result }) => result !== 'noLeak');
   return [
@@ -70,13 +71,12 @@ function listVisitHighlights(
 
 function renderOutcome({ job, skipReason }: ReportedEntry, locale: DocumentLocale): HtmlContent {
   const { t, formats } = locale;
-  if (skipReason !== null) {
+  if (!job) {
     return [html`<strong>${t('documents.visit.skipped')}</strong>`, renderDetail(skipReason)];
   }
-  if (!job) return t('documents.visit.deleted');
 
   const { checklist, leakCheck, movements } = job;
-  const faults = listFaults(checklist);
+  const faults = checklist.filter(hasFault);
   const outcome =
     joinDetails([
       describeChecklist(checklist, locale),

@@ -80,6 +80,8 @@ export interface JobSnapshot {
   system: SystemFields;
   parts: UsedPart[];
   nextDue: CalendarDate | null;
+  /** The last day for the recheck that a repaired leak scheduled. */
+  recheckDue: CalendarDate | null;
 }
 
 export interface Job {
@@ -110,10 +112,19 @@ export interface Job {
   snapshot: JobSnapshot | null;
 }
 
+/** Everything that a report prints about one job. None of it changes after the close. */
+export interface ClosedJob extends Job {
+  doneDate: CalendarDate;
+  reportNumber: string;
+  snapshot: JobSnapshot;
+  movements: RefrigerantMovement[];
+  photos: JobPhoto[];
+}
+
 /** The fields that the job screen saves on every change. */
 export type JobDraft = Pick<
   Job,
-  'checklistTemplateId' | 'checklist' | 'readings' | 'leakCheck' | 'notes'
+  'checklistTemplateId' | 'checklist' | 'readings' | 'leakCheck' | 'notes' | 'isCustomerUnavailable'
 >;
 
 export function isJobOpen({ status }: Pick<Job, 'status'>): boolean {

@@ -28,9 +28,11 @@ export function listDoneAtOptions(job: Pick<Job, 'startedAt' | 'earliestDate'>, 
 
 /** Drops the text of fields that the final answers hide. An open job keeps it, to allow an undo. */
 export function finalizeDraft(draft: JobDraft, refrigerantCode: string): JobDraft {
-  const { checklistTemplateId, checklist, readings, leakCheck, notes } = draft;
+  const { checklistTemplateId, isCustomerUnavailable, checklist, readings, leakCheck, notes } =
+    draft;
   return {
     checklistTemplateId,
+    isCustomerUnavailable,
     checklist: checklist.map((item) => ({
       ...item,
       faultNote: item.status === 'checked' ? item.faultNote.trim() : '',

@@ -14,7 +14,7 @@ import { LocalizedError } from '@/i18n/errors';
 
 import { advancePlan, isLeakCheckRequired } from './advancePlan';
 import { captureJobSnapshot } from './jobSnapshot';
-import { updateRechecks } from './leakRechecks';
+import { findRecheckWindow, updateRechecks } from './leakRechecks';
 import type { ServiceContext } from './serviceContext';
 import { runTransactionReleasingFiles } from './storedFiles';
 
@@ -50,21 +50,25 @@ export function closeJob(
     const doneDate = toCalendarDate(doneAt);
     const hasLeakCheck = leakCheck !== null;
     const nextDue = await advancePlan(session, { systemId, kind, doneDate, hasLeakCheck });
+    const check = leakCheck && {
+      system,
+      result: leakCheck.result,
+      doneAt,
+      locale: device.shell.getLocale(),
+    };
+    const recheckDue = (check && (await findRecheckWindow(session, check)))?.latestDate ?? null;
     const parts = await listUsedParts(session, jobId);
     await consumeJobParts(session, jobId);
     await updateOpenJob(session, jobId, {
       ...finalizeDraft(job, system.refrigerantCode),
-      ...(await captureJobSnapshot(session, system, { parts, nextDue })),
+      ...(await captureJobSnapshot(session, system, { parts, nextDue, recheckDue })),
       status: 'done',
       doneAt: doneAt.toISOString(),
       doneDate,
       reportNumber: await allocateDocumentNumber(session, 'report', doneAt.getFullYear()),
     });
     await completeJobReminders(session, jobId);
-    if (leakCheck) {
-      const locale = device.shell.getLocale();
-      await updateRechecks(session, { system, result: leakCheck.result, doneAt, locale });
-    }
+    if (check) await updateRechecks(session, check);
   });
 }
 

@@ -1,36 +1,18 @@
-import type { Session } from '@/database/connection';
+import { getJobCopies } from '@/database/visitJobCopies';
+import { findClosedJob } from '@/database/closedJobs';
 import { findCustomer } from '@/database/customers';
-import { listJobPhotos } from '@/database/jobPhotos';
-import { findJob } from '@/database/jobs';
 import { getLogbookSummary, listLogbookEntries } from '@/database/logbook';
 import { getProfile } from '@/database/profile';
-import { listRefrigerantMovements } from '@/database/refrigerantMovements';
 import { getSystemDueDates } from '@/database/systemDueDates';
 import { findSystem, listCustomerSystems } from '@/database/systems';
 import { findJobVisit, findVisit } from '@/database/visits';
-import type { ClosedJob } from '@/documents/closedJob';
 import { buildCustomerSheet } from '@/documents/customerSheet';
 import { buildJobReport } from '@/documents/jobReport';
 import { buildLogbookReport } from '@/documents/logbookReport';
-import { buildVisitReport, type FinishedVisit } from '@/documents/visitReport';
+import { buildVisitReport } from '@/documents/visitReport';
 import { toCalendarDate } from '@/domain/calendarDate';
 
 import type { DocumentLoader } from './shareDocument';
-
-async function findClosedJob(session: Session, jobId: string): Promise<ClosedJob | null> {
-  const job = await findJob(session, jobId);
-  if (!job) return null;
-  const { doneDate, reportNumber, snapshot } = job;
-  if (!doneDate || !reportNumber || !snapshot) throw new Error(`jobId=${jobId} is not closed`);
-  return {
-    ...job,
-    doneDate,
-    reportNumber,
-    snapshot,
-    movements: await listRefrigerantMovements(session, jobId),
-    photos: await listJobPhotos(session, jobId),
-  };
-}
 
 export function createJobReportLoader(jobId: string): DocumentLoader {
   return async (session, locale) => {
@@ -46,13 +28,11 @@ export function createVisitReportLoader(visitId: string): DocumentLoader {
     if (!visit) return null;
     const { number, doneDate, snapshot } = visit;
     if (!number || !doneDate || !snapshot) throw new Error(`visitId=${visitId} is not finished`);
-    const entries: FinishedVisit['entries'] = [];
-    for (const entry of visit.entries) {
-      entries.push({
-        ...entry,
-        job: entry.jobId ? await findClosedJob(session, entry.jobId) : null,
-      });
-    }
+    const jobCopies = await getJobCopies(session, visitId);
+    const entries = visit.entries.map((entry) => ({
+      ...entry,
+      job: jobCopies.get(entry.id) ?? null,
+    }));
     return buildVisitReport({ ...visit, number, doneDate, snapshot, entries }, locale);
   };
 }

@@ -1,9 +1,10 @@
+import { listRecentReadings } from '@/database/logbook';
 import { getCustomer } from '@/database/customers';
 import { getSystem } from '@/database/systems';
 import type { Session } from '@/database/connection';
 import { listUsedParts } from '@/database/jobParts';
 import { listJobPhotos } from '@/database/jobPhotos';
-import { findJob, findLastReadings, listOpenSystemJobs } from '@/database/jobs';
+import { findJob, listOpenSystemJobs } from '@/database/jobs';
 import { listRefrigerantMovements } from '@/database/refrigerantMovements';
 import { findJobVisit } from '@/database/visits';
 import { hasAnyReading } from '@/domain/jobReadings';
@@ -23,9 +24,9 @@ export async function loadJobDetails(session: Session, jobId: string) {
     system,
     customer: await getCustomer(session, system.customerId),
     photos: await listJobPhotos(session, jobId),
-    partCount: (await listUsedParts(session, jobId)).length,
+    parts: await listUsedParts(session, jobId),
     movements: await listRefrigerantMovements(session, jobId),
-    lastVisit: await findLastReadings(session, system.id),
+    lastVisit: (await listRecentReadings(session, system.id, 1))[0] ?? null,
     requiresLeakCheck: await checkRequiresLeakCheck(session, job),
     visit: await findJobVisit(session, jobId),
     recheck: openJobs.find(({ earliestDate }) => earliestDate !== null) ?? null,
@@ -33,13 +34,13 @@ export async function loadJobDetails(session: Session, jobId: string) {
 }
 
 /** Whether nothing has been entered since the job started. */
-export function isJobBlank({ job, photos, movements, partCount }: JobDetails): boolean {
+export function isJobBlank({ job, photos, movements, parts }: JobDetails): boolean {
   return (
     job.checklist.every(({ status, faultNote }) => status === 'pending' && faultNote === '') &&
     !hasAnyReading(job.readings) &&
     job.leakCheck === null &&
     job.notes === '' &&
     job.signaturePath === null &&
-    photos.length + movements.length + partCount === 0
+    photos.length + movements.length + parts.length === 0
   );
 }

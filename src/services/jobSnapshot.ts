@@ -23,7 +23,7 @@ export async function captureParties(session: Session, customerId: string) {
 export async function captureJobSnapshot(
   session: Session,
   { id: _id, customerId, nameplatePath: _nameplatePath, ...system }: System,
-  outcome: Pick<JobSnapshot, 'parts' | 'nextDue'>,
+  outcome: Pick<JobSnapshot, 'parts' | 'nextDue' | 'recheckDue'>,
 ): Promise<{ logoPath: string | null; snapshot: JobSnapshot }> {
   const { logoPath, snapshot } = await captureParties(session, customerId);
   return { logoPath, snapshot: { ...snapshot, system, ...outcome } };

@@ -1,6 +1,7 @@
+import { saveRefrigerantMovement } from '@/database/refrigerantMovements';
 import { listOpenSystemJobs } from '@/database/jobs';
 
-import { addAnsweredJob, createLeakCheck } from '../../test/jobBuilders';
+import { addAnsweredJob, createLeakCheck, MOVEMENT } from '../../test/jobBuilders';
 import { addSystem, createTestContext, setCurrentTime } from '../../test/testContext';
 import { cancelJob, closeJob } from './closeJob';
 
@@ -91,4 +92,12 @@ test('cancelling a recheck completes its reminder', async () => {
   await repairLeak();
   await cancelJob(context, (await listRechecks())[0].id);
   expect(await listOpenReminders()).toEqual([]);
+});
+
+test('a recheck with recorded refrigerant is not replaced by another leak check', async () => {
+  await repairLeak();
+  const [recheck] = await listRechecks();
+  await saveRefrigerantMovement(context.database, recheck.id, MOVEMENT);
+  await closeWithResult('noLeak', '2027-02-03');
+  expect(await listRechecks()).toMatchObject([{ id: recheck.id, status: 'inProgress' }]);
 });

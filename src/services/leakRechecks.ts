@@ -27,10 +27,23 @@ export function isRecheckRequired(system: System, showsStatutoryDates: boolean):
   return showsStatutoryDates && assessLeakCheck(system).status !== 'notRequired';
 }
 
-async function scheduleRecheck(session: Session, { system, doneAt, locale }: RecordedLeakCheck) {
+/** The window of the recheck that closing with this leak check schedules, if there is one. */
+export async function findRecheckWindow(
+  session: Session,
+  { system, result, doneAt }: RecordedLeakCheck,
+) {
+  if (result !== 'leakRepaired') return null;
+  const { showsStatutoryDates } = await getProfile(session);
+  if (!isRecheckRequired(system, showsStatutoryDates)) return null;
+  return calculateRecheckWindow(toCalendarDate(doneAt));
+}
+
+async function scheduleRecheck(session: Session, check: RecordedLeakCheck) {
+  const recheckWindow = await findRecheckWindow(session, check);
+  if (!recheckWindow) return;
+  const { earliestDate, latestDate } = recheckWindow;
+  const { system, doneAt, locale } = check;
   const profile = await getProfile(session);
-  if (!isRecheckRequired(system, profile.showsStatutoryDates)) return;
-  const { earliestDate, latestDate } = calculateRecheckWindow(toCalendarDate(doneAt));
   const openJobs = await listOpenSystemJobs(session, system.id);
   if (openJobs.some((job) => job.earliestDate === earliestDate)) return;
 
@@ -63,5 +76,5 @@ export async function updateRechecks(session: Session, check: RecordedLeakCheck)
     await updateOpenJob(session, id, { status: 'cancelled' });
     await completeJobReminders(session, id);
   }
-  if (check.result === 'leakRepaired') await scheduleRecheck(session, check);
+  await scheduleRecheck(session, check);
 }

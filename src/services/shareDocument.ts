@@ -4,7 +4,7 @@ import { listImages, serializeHtml } from '@/documents/html';
 import type { DocumentLocale, PrintableDocument } from '@/documents/printableDocument';
 import type { PaperSize, Profile } from '@/domain/profile';
 import { getTranslator } from '@/i18n';
-import { LocalizedError } from '@/i18n/errors';
+import { describeCause, isDiskFullError, LocalizedError } from '@/i18n/errors';
 import { createFormats } from '@/i18n/formats';
 
 import { readImageDataUris } from './documentImages';
@@ -59,8 +59,9 @@ export async function printDocument(
       targetPath,
     });
   } catch (error) {
+    if (isDiskFullError(error)) throw error;
     // The adapter also rejects when the print engine exceeds its timeout.
-    const detail = error instanceof Error ? error.message : String(error);
+    const detail = describeCause(error);
     throw new LocalizedError(`printToPdf failed: ${detail}`, 'documents.printFailed', { detail });
   }
   return targetPath;

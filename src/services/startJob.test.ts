@@ -3,11 +3,12 @@ import {
   listChecklistTemplates,
   saveChecklistTemplate,
 } from '@/database/checklistTemplates';
-import { findJob, findLastReadings } from '@/database/jobs';
+import { findJob } from '@/database/jobs';
 
 import { addClosedJob } from '../../test/jobBuilders';
 import { addPlan } from '../../test/planningBuilders';
 import { addSystem, createTestContext } from '../../test/testContext';
+import { loadJobDetails } from './jobDetails';
 import { startJob } from './startJob';
 
 let context;
@@ -60,5 +61,6 @@ test('a deleted template gives way to the default', async () => {
 test('the last visit’s values skip a job without readings', async () => {
   await addClosedJob(context, systemId, { doneDate: '2026-06-01', readings: { lpBar: 2.5 } });
   await addClosedJob(context, systemId, { doneDate: '2026-09-01' });
-  expect((await findLastReadings(context.database, systemId)).readings.lpBar).toBe(2.5);
+  const jobId = await startJob(context, { systemId, kind: 'service' });
+  expect((await loadJobDetails(context.database, jobId)).lastVisit.readings.lpBar).toBe(2.5);
 });

@@ -37,6 +37,8 @@ CREATE TABLE jobs (${RECORD_COLUMNS},
 CREATE INDEX jobs_by_system ON jobs (system_id, done_date, done_at);
 CREATE INDEX jobs_by_plan ON jobs (plan_id);
 CREATE INDEX jobs_by_done_date ON jobs (done_date) WHERE done_date IS NOT NULL;
+-- Lets the refrigerant totals date each movement without reading the wide row of its job.
+CREATE INDEX done_dates_by_job ON jobs (id, done_date) WHERE done_date IS NOT NULL;
 CREATE INDEX open_jobs ON jobs (status, scheduled_for) WHERE status IN ('planned', 'inProgress');
 CREATE UNIQUE INDEX one_open_job_per_plan ON jobs (plan_id)
   WHERE status IN ('planned', 'inProgress');
@@ -44,10 +46,14 @@ CREATE INDEX leak_checks_by_system ON jobs (system_id, done_date)
   WHERE status = 'done' AND leak_check_result IS NOT NULL;
 
 CREATE TABLE job_photos (${RECORD_COLUMNS},
-  job_id TEXT NOT NULL REFERENCES jobs ON DELETE CASCADE,
+  job_id TEXT REFERENCES jobs ON DELETE CASCADE,
+  -- Set if the row belongs to a finished visit's copy of a job.
+  visit_entry_id TEXT REFERENCES visit_entries ON DELETE CASCADE,
   kind TEXT NOT NULL CHECK (kind IN ('before', 'after')),
-  path TEXT NOT NULL
+  path TEXT NOT NULL,
+  CHECK ((job_id IS NULL) <> (visit_entry_id IS NULL))
 ) STRICT;
+CREATE INDEX job_photos_by_visit_entry ON job_photos (visit_entry_id);
 CREATE INDEX job_photos_by_job ON job_photos (job_id, created_at);
 
 CREATE TABLE refrigerant_movements (${RECORD_COLUMNS},

@@ -22,6 +22,8 @@ CREATE TABLE visit_entries (${RECORD_COLUMNS},
   system_label TEXT,
   job_id TEXT REFERENCES jobs ON DELETE SET NULL,
   skip_reason TEXT,
+  -- The closed job as the visit's report prints it, written when the visit is finished.
+  job_copy TEXT CHECK (job_copy IS NULL OR json_valid(job_copy)),
   CHECK (job_id IS NULL OR skip_reason IS NULL)
 ) STRICT;
 CREATE INDEX visit_entries_by_visit ON visit_entries (visit_id, position);

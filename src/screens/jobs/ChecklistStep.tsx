@@ -13,17 +13,15 @@ import { countPendingItems, createChecklist } from '@/domain/checklist';
 import type { ChecklistItem } from '@/domain/job';
 import { useAction } from '@/hooks/useAction';
 import { useServiceContext } from '@/hooks/useServiceContext';
-import type { JobDetails } from '@/services/jobDetails';
 import { showChoice, showConfirm } from '@/stores/dialogStore';
 import { spacing } from '@/theme';
 
 import { ChecklistItemRow } from './ChecklistItemRow';
 import { JobContextNotices } from './JobContextNotices';
 import { LeakCheckCard } from './LeakCheckCard';
-import type { DraftProps } from './useJobDraft';
+import type { StepProps } from './stepProps';
 
-interface ChecklistStepProps extends DraftProps {
-  details: JobDetails;
+interface ChecklistStepProps extends StepProps {
   /** Highlights whatever is unanswered. */
   isBlocked: boolean;
   /** Receives the first unanswered item, or else the leak check. */
@@ -39,7 +37,9 @@ export function ChecklistStep(props: ChecklistStepProps) {
   const firstPendingIndex = checklist.findIndex((item) => item.status === 'pending');
 
   function replaceItem(index: number, newItem: ChecklistItem) {
-    onChange({ checklist: checklist.map((item, at) => (at === index ? newItem : item)) });
+    onChange({
+      checklist: checklist.map((item, itemIndex) => (itemIndex === index ? newItem : item)),
+    });
   }
 
   function checkPendingItems() {

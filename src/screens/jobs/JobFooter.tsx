@@ -3,7 +3,6 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/Button';
 import { Row } from '@/components/Row';
 import { Stack } from '@/components/Stack';
-import type { Action } from '@/hooks/useAction';
 
 import { JOB_STEPS, type JobStep } from './StepBar';
 
@@ -11,15 +10,15 @@ interface JobFooterProps {
   step: JobStep;
   closesFromAnyStep: boolean;
   onOpenStep(step: JobStep): void;
-  close: Action<[]>;
+  onClose(): void;
 }
 
-export function JobFooter({ step, closesFromAnyStep, onOpenStep, close }: JobFooterProps) {
+export function JobFooter({ step, closesFromAnyStep, onOpenStep, onClose }: JobFooterProps) {
   const { t } = useTranslation();
   const nextStep = JOB_STEPS[JOB_STEPS.indexOf(step) + 1];
   const closeLabel = t('jobs.close.button');
 
-  if (!nextStep) return <Button label={closeLabel} icon="checkmark-done" onPress={close.run} />;
+  if (!nextStep) return <Button label={closeLabel} icon="checkmark-done" onPress={onClose} />;
   const openNextStep = () => onOpenStep(nextStep);
   const stepName = t(`jobs.steps.${nextStep}`);
   if (!closesFromAnyStep) {
@@ -29,7 +28,7 @@ export function JobFooter({ step, closesFromAnyStep, onOpenStep, close }: JobFoo
   return (
     <Row gap="sm">
       <Stack grow>
-        <Button label={closeLabel} onPress={close.run} />
+        <Button label={closeLabel} onPress={onClose} />
       </Stack>
       <Button
         label={stepName}

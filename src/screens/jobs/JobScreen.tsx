@@ -10,6 +10,7 @@ import { type JobDetails, loadJobDetails } from '@/services/jobDetails';
 
 import { ClosedJobView } from './ClosedJobView';
 import { OpenJobView } from './OpenJobView';
+import { SignedJobView } from './SignedJobView';
 
 export function JobScreen({ route }: ScreenProps<'Job'>) {
   const { jobId } = route.params;
@@ -18,8 +19,10 @@ export function JobScreen({ route }: ScreenProps<'Job'>) {
 
   function renderJob(details: JobDetails) {
     const { job, system } = details;
-    if (isJobOpen(job)) return <OpenJobView key={job.id} details={details} />;
     if (job.snapshot) return <ClosedJobView details={details} snapshot={job.snapshot} />;
+    if (job.signaturePath)
+      return <SignedJobView details={details} signaturePath={job.signaturePath} />;
+    if (isJobOpen(job)) return <OpenJobView key={job.id} details={details} />;
     return (
       <Screen title={system.label}>
         <EmptyState

@@ -7,7 +7,7 @@ import type { IconName, Tone } from '@/theme';
 const APPEARANCES: Record<LeakCheckResult, { tone: Tone; icon: IconName }> = {
   noLeak: { tone: 'success', icon: 'shield-checkmark' },
   leakFound: { tone: 'danger', icon: 'water' },
-  leakRepaired: { tone: 'info', icon: 'build' },
+  leakRepaired: { tone: 'warning', icon: 'build' },
 };
 
 export function LeakResultBadge({ result }: { result: LeakCheckResult }) {

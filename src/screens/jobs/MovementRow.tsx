@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
+import { describeMovementDetails } from '@/i18n/logbookTexts';
 import { ListRow } from '@/components/ListRow';
 import type { RefrigerantMovement } from '@/domain/job';
 import { useFormats } from '@/stores/profileStore';
@@ -10,15 +11,10 @@ interface MovementRowProps {
 }
 
 export function MovementRow({ movement, onPress }: MovementRowProps) {
-  const { direction, quantityKg, refrigerantCode, origin, facility, cylinderNumber } = movement;
+  const { direction, quantityKg, refrigerantCode } = movement;
   const { t } = useTranslation();
   const { mass } = useFormats();
-  const details = [
-    t(`jobs.direction.${direction}`),
-    origin && t(`jobs.origin.${origin}`),
-    facility,
-    cylinderNumber && t('jobs.refrigerant.cylinder', { number: cylinderNumber }),
-  ];
+  const details = [t(`jobs.direction.${direction}`), describeMovementDetails(movement, t)];
   return (
     <ListRow
       title={`${mass.format(Number(quantityKg))} ${refrigerantCode}`}

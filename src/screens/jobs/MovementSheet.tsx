@@ -151,6 +151,7 @@ export function MovementSheet({ jobId, system, movement, onClose }: MovementShee
           }
         />
       )}
+      {/* A child of this sheet, because iOS presents a modal only from the topmost one. */}
       {overlay === 'picker' && (
         <RefrigerantPicker
           selectedCode={refrigerantCode.value}

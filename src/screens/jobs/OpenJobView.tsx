@@ -1,7 +1,12 @@
+import { useNavigation } from '@react-navigation/native';
 import { useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, View } from 'react-native';
 
+import { ListCard } from '@/components/ListCard';
+import type { JobDraft } from '@/domain/job';
+import { saveJobDraft } from '@/database/jobs';
+import { useAutosavedDraft } from '@/hooks/useAutosavedDraft';
 import { Button } from '@/components/Button';
 import { Notice } from '@/components/Notice';
 import { Screen, type ScreenScrollHandle } from '@/components/Screen';
@@ -18,6 +23,8 @@ import { spacing } from '@/theme';
 import { CancelJobButton } from './CancelJobButton';
 import { ChecklistStep } from './ChecklistStep';
 import { JobFooter } from './JobFooter';
+import { buildJobHeader } from './jobHeader';
+import { JobSystemRow } from './JobSystemRow';
 import { PhotosStep } from './PhotosStep';
 import { ReadingsStep } from './ReadingsStep';
 import { RefrigerantCard } from './RefrigerantCard';
@@ -25,34 +32,38 @@ import { SaveMark } from './SaveMark';
 import { SignStep } from './SignStep';
 import { type JobStep, StepBar } from './StepBar';
 import { useCloseJob } from './useCloseJob';
-import { useJobDraft } from './useJobDraft';
 
 /** Leaves the row above the first unanswered one visible. */
 const BLOCKER_SCROLL_MARGIN = 72;
 
 export function OpenJobView({ details }: { details: JobDetails }) {
-  const { job, system, customer, photos, movements, requiresLeakCheck, visit } = details;
+  const { job, system, photos, parts, movements, requiresLeakCheck, visit } = details;
   const { t } = useTranslation();
-  const { feedback } = useServiceContext().device;
-  const { draft, saveError, changeDraft, saveChanges, flushChanges } = useJobDraft(job);
+  const { database, device } = useServiceContext();
+  const navigation = useNavigation();
+  const { draft, saveError, changeDraft, saveChanges, flushChanges } = useAutosavedDraft(
+    job,
+    (changes: Partial<JobDraft>) =>
+      database.runTransaction((session) => saveJobDraft(session, job.id, changes)),
+  );
   const allowLeaving = useDiscardGuard(saveError !== null);
-  const confirmAndCloseJob = useCloseJob(details);
+  const confirmAndCloseJob = useCloseJob({ ...details, job: draft });
 
   const blocker = findCloseBlocker(draft, requiresLeakCheck);
-  const isSigned = job.signaturePath !== null || job.isCustomerUnavailable;
-  const resumedStep = isSigned ? 'sign' : 'readings';
+  const resumedStep = job.isCustomerUnavailable ? 'sign' : 'readings';
   const [step, setStep] = useState<JobStep>(blocker ? 'checklist' : resumedStep);
-  const [blockedCloseCount, setBlockedCloseCount] = useState(0);
+  const [blockedAttemptCount, setBlockedAttemptCount] = useState(0);
+  const [wasCloseRequested, setWasCloseRequested] = useState(false);
   const scrollRef = useRef<ScreenScrollHandle>(null);
   const contentRef = useRef<View>(null);
   const blockerRef = useRef<View>(null);
 
   useEffect(() => {
-    if (blockedCloseCount === 0 || !contentRef.current) return;
+    if (blockedAttemptCount === 0 || !contentRef.current) return;
     blockerRef.current?.measureLayout(contentRef.current, (_left, top) =>
       scrollRef.current?.scrollTo({ y: Math.max(top - BLOCKER_SCROLL_MARGIN, 0) }),
     );
-  }, [blockedCloseCount]);
+  }, [blockedAttemptCount]);
 
   function openStep(newStep: JobStep) {
     Keyboard.dismiss();
@@ -60,25 +71,36 @@ export function OpenJobView({ details }: { details: JobDetails }) {
     scrollRef.current?.scrollTo({ y: 0, animated: false });
   }
 
-  const close = useAction(async () => {
+  /** A signature locks the job, so signing needs the same answers as closing. */
+  const guardedAction = useAction(async (action: () => Promise<void> | void) => {
     if (blocker) {
-      feedback.playHaptic('error');
+      device.feedback.playHaptic('error');
       openStep('checklist');
-      setBlockedCloseCount(blockedCloseCount + 1);
+      setBlockedAttemptCount(blockedAttemptCount + 1);
       return;
     }
     await flushChanges();
-    await confirmAndCloseJob();
+    await action();
   });
 
-  // A visit's job needs no signature of its own, and a blocked job has passed the last step.
-  const closesFromAnyStep = visit !== null || blockedCloseCount > 0;
+  function requestSignature() {
+    guardedAction.run(() =>
+      navigation.navigate('Signature', { ownerType: 'job', ownerId: job.id }),
+    );
+  }
+
+  function requestClose() {
+    setWasCloseRequested(true);
+    guardedAction.run(confirmAndCloseJob);
+  }
+
+  // A visit's job needs no signature of its own, and a blocked close has passed the last step.
+  const closesFromAnyStep = visit !== null || (wasCloseRequested && blockedAttemptCount > 0);
   const stepProps = { details, draft, onChange: changeDraft };
-  const shownBlocker = blockedCloseCount > 0 && step === 'checklist' ? blocker : null;
+  const shownBlocker = blockedAttemptCount > 0 && step === 'checklist' ? blocker : null;
   return (
     <Screen
-      title={system.label}
-      subtitle={[customer.name, system.refrigerantCode].filter(Boolean).join(' · ')}
+      {...buildJobHeader(details)}
       actions={<SaveMark hasFailed={saveError !== null} />}
       headerContent={
         <StepBar
@@ -88,8 +110,8 @@ export function OpenJobView({ details }: { details: JobDetails }) {
             checklist: blocker === null,
             readings: hasAnyReading(draft.readings),
             photos: photos.length > 0,
-            parts: details.partCount + movements.length > 0,
-            sign: isSigned,
+            parts: parts.length + movements.length > 0,
+            sign: draft.isCustomerUnavailable,
           }}
         />
       }
@@ -106,7 +128,7 @@ export function OpenJobView({ details }: { details: JobDetails }) {
             step={step}
             closesFromAnyStep={closesFromAnyStep}
             onOpenStep={openStep}
-            close={close}
+            onClose={requestClose}
           />
         </>
       }
@@ -123,7 +145,12 @@ export function OpenJobView({ details }: { details: JobDetails }) {
             <RefrigerantCard jobId={job.id} system={system} movements={movements} />
           </>
         )}
-        {step === 'sign' && <SignStep {...stepProps} />}
+        {step === 'sign' && <SignStep {...stepProps} onSign={requestSignature} />}
+        {step === 'checklist' && (
+          <ListCard>
+            <JobSystemRow systemId={system.id} />
+          </ListCard>
+        )}
         {(step === 'checklist' || step === 'sign') && (
           <CancelJobButton job={job} onCancelled={allowLeaving} />
         )}

@@ -12,10 +12,9 @@ import { deriveReadings } from '@/domain/jobReadings';
 import { findRefrigerant } from '@/domain/refrigerants/catalog';
 import { calculateAtmosphericPressureBar } from '@/domain/units';
 import { createReadingMeasures, type ReadingName } from '@/i18n/readingFormats';
-import type { JobDetails } from '@/services/jobDetails';
 import { useFormats } from '@/stores/profileStore';
 
-import type { DraftProps } from './useJobDraft';
+import type { StepProps } from './stepProps';
 
 const SIDES = [
   { kind: 'superheat', color: 'info', pressure: 'lpBar', line: 'suctionTempC' },
@@ -24,7 +23,7 @@ const SIDES = [
 const UNSIGNED_READINGS: ReadingName[] = ['hpBar', 'currentA'];
 const FIELD_MINIMUM_WIDTH = 150;
 
-export function ReadingsStep({ details, draft, onChange }: DraftProps & { details: JobDetails }) {
+export function ReadingsStep({ details, draft, onChange }: StepProps) {
   const { lastVisit, system } = details;
   const { refrigerantCode } = system;
   const { t } = useTranslation();

@@ -1,15 +1,16 @@
 import { useTranslation } from 'react-i18next';
 
+import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
+import { SwitchField } from '@/components/fields/SwitchField';
 import { TextField } from '@/components/fields/TextField';
 import { Notice } from '@/components/Notice';
 import { MAXIMUM_NOTE_LENGTH } from '@/domain/textLimits';
-import type { JobDetails } from '@/services/jobDetails';
+import { QuoteFaultsButton } from '@/screens/quotes/QuoteFaultsButton';
 
-import { JobSignatureCard } from './JobSignatureCard';
-import type { DraftProps } from './useJobDraft';
+import type { StepProps } from './stepProps';
 
-export function SignStep({ details, draft, onChange }: DraftProps & { details: JobDetails }) {
+export function SignStep({ details, draft, onChange, onSign }: StepProps & { onSign(): void }) {
   const { job, visit } = details;
   const { t } = useTranslation();
   return (
@@ -24,11 +25,24 @@ export function SignStep({ details, draft, onChange }: DraftProps & { details: J
           multiline
         />
       </Card>
-      {visit && !job.signaturePath ? (
+      {visit ? (
         <Notice icon="create" message={t('visits.signsOnce')} />
       ) : (
-        <JobSignatureCard job={job} />
+        <Card title={t('jobs.signature.title')}>
+          <Button
+            label={t('jobs.signature.collect')}
+            icon="create"
+            variant="secondary"
+            onPress={onSign}
+          />
+          <SwitchField
+            label={t('jobs.signature.unavailable')}
+            value={draft.isCustomerUnavailable}
+            onChange={(isCustomerUnavailable) => onChange({ isCustomerUnavailable })}
+          />
+        </Card>
       )}
+      <QuoteFaultsButton job={job} />
     </>
   );
 }

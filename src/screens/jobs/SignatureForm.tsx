@@ -88,7 +88,7 @@ export function SignatureForm({ customerName, signerName, saveLabel, onSave }: S
 const useStyles = createStyles(({ colors }) => ({
   body: { padding: spacing.lg },
   pad: {
-    // The report prints the whole pad, so a tall one would shrink the signature.
+    // A tall pad invites signing sideways, which the report would print rotated.
     width: '100%',
     aspectRatio: 1,
     flexShrink: 1,

@@ -20,7 +20,7 @@ export function StepBar({ step: currentStep, completion, onChange }: StepBarProp
   const { t } = useTranslation();
   const styles = useStyles();
   return (
-    <Row role="tablist" wrap style={styles.bar}>
+    <Row role="tablist" gap="xs" wrap style={styles.bar}>
       {JOB_STEPS.map((step) => {
         const isCurrent = step === currentStep;
         const isComplete = completion[step];
@@ -35,10 +35,10 @@ export function StepBar({ step: currentStep, completion, onChange }: StepBarProp
             style={styles.step}
           >
             <Row style={styles.trackRow}>
+              {isComplete && <Icon name="checkmark-circle" size={14} color="onHeaderSuccess" />}
               <View
                 style={[styles.track, isComplete && styles.complete, isCurrent && styles.current]}
               />
-              {isComplete && <Icon name="checkmark-circle" size={14} color="onHeaderSuccess" />}
             </Row>
             <AppText
               variant="badge"
@@ -56,7 +56,7 @@ export function StepBar({ step: currentStep, completion, onChange }: StepBarProp
 
 const useStyles = createStyles(({ colors }) => ({
   // The touch targets extend into the header's padding.
-  bar: { gap: 0, columnGap: spacing.xs, marginVertical: -spacing.sm },
+  bar: { marginVertical: -spacing.sm },
   step: {
     flexGrow: 1,
     justifyContent: 'center',

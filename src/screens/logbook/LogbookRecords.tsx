@@ -6,7 +6,7 @@ import { listLogbookEntries } from '@/database/logbook';
 import type { LogbookSummary } from '@/domain/logbook';
 import { usePagedQuery } from '@/hooks/usePagedQuery';
 
-import { StartJobButton } from '../jobs/StartJobButton';
+import { StartJobButton } from '@/screens/jobs/StartJobButton';
 import { LogbookEntryRow } from './LogbookEntryRow';
 import { LogbookOverview } from './LogbookOverview';
 

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Button } from '@/components/Button';
+import { SharePdfButton } from '@/screens/jobs/SharePdfButton';
 import { Chip } from '@/components/Chip';
 import { QueryScreen } from '@/components/QueryScreen';
 import { Row } from '@/components/Row';
@@ -11,7 +11,7 @@ import { findSystem } from '@/database/systems';
 import { useDatabaseQuery } from '@/hooks/useDatabaseQuery';
 import { useShareDocument } from '@/hooks/useShareDocument';
 import type { ScreenProps } from '@/routes';
-import { useFormats, useIsPro } from '@/stores/profileStore';
+import { useFormats } from '@/stores/profileStore';
 
 import { LogbookRecords } from './LogbookRecords';
 import { ReadingTrends } from './ReadingTrends';
@@ -22,7 +22,6 @@ export function LogbookScreen({ route }: ScreenProps<'Logbook'>) {
   const { systemId } = route.params;
   const { t } = useTranslation();
   const { mass } = useFormats();
-  const isPro = useIsPro();
   const { shareLogbook, isRunning } = useShareDocument();
   const [section, setSection] = useState<(typeof SECTIONS)[number]>('records');
   const query = useDatabaseQuery(['logbook', systemId], async (session) => {
@@ -44,9 +43,8 @@ export function LogbookScreen({ route }: ScreenProps<'Logbook'>) {
     </Row>
   );
   const shareButton = (
-    <Button
-      label={isPro ? t('logbook.share') : `${t('logbook.share')} · ${t('common.pro')}`}
-      icon={isPro ? 'share-outline' : 'lock-closed'}
+    <SharePdfButton
+      label={t('logbook.share')}
       isLoading={isRunning}
       onPress={() => shareLogbook(systemId)}
     />

@@ -7,7 +7,7 @@ import { TREND_JOB_COUNT } from '@/domain/logbook';
 import { useDatabaseQuery } from '@/hooks/useDatabaseQuery';
 import { useFormats } from '@/stores/profileStore';
 
-import { StartJobButton } from '../jobs/StartJobButton';
+import { StartJobButton } from '@/screens/jobs/StartJobButton';
 import { TrendCard } from './TrendCard';
 import { buildTrendSeries } from './trendSeries';
 

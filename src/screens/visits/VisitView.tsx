@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
+import { SharePdfButton } from '@/screens/jobs/SharePdfButton';
 import { Button } from '@/components/Button';
 import { IconButton } from '@/components/IconButton';
 import { ListCard } from '@/components/ListCard';
@@ -44,9 +45,8 @@ export function VisitView({ visit, customerName }: { visit: Visit; customerName:
   function renderFooter() {
     if (isFinished) {
       return (
-        <Button
+        <SharePdfButton
           label={t('visits.shareReport')}
-          icon="share-outline"
           isLoading={isRunning}
           onPress={() => shareVisitReport(visit.id)}
         />

@@ -21,8 +21,6 @@ export async function drawSignature(page) {
 
 /** Reloads without `data`, so the preview opens what it stored. */
 export async function restartPreview(page) {
-  // The preview stores its database asynchronously after each commit.
-  await page.waitForTimeout(500);
   await page.goto('/');
   await page.getByRole('tablist').first().waitFor();
 }

@@ -1,3 +1,5 @@
+import { MAXIMUM_JOB_PHOTO_COUNT } from '@/domain/job';
+
 import {
   chooseFiles,
   fillField,
@@ -19,6 +21,10 @@ async function openSystem(page, customerName, systemLabel) {
   await openTab(page, t('common.tabs.Customers'));
   await pressText(page, customerName);
   await pressText(page, systemLabel);
+}
+
+function addBeforePhotos(page) {
+  return pressButton(page, t('jobs.photos.choose', { kind: t('jobs.photos.before') }));
 }
 
 function scrollToText(page, text) {
@@ -58,9 +64,7 @@ test('an open job', async ({ page }) => {
   await captureScreen(page, 'jobs-05-readings');
 
   await openStep(page, t('jobs.steps.photos'));
-  const addPhotos = () =>
-    pressButton(page, t('jobs.photos.choose', { kind: t('jobs.photos.before') }));
-  await chooseFiles(page, addPhotos, ['assets/icon.png', 'assets/icon.png']);
+  await chooseFiles(page, () => addBeforePhotos(page), ['assets/icon.png', 'assets/icon.png']);
   await getControl(
     page,
     'button',
@@ -83,6 +87,9 @@ test('an open job', async ({ page }) => {
   await pressButton(page, t('jobs.signature.save'));
   await getText(page, t('jobs.signature.signedBy')).waitFor();
   await captureScreen(page, 'jobs-10-signed');
+  await pressButton(page, t('jobs.signature.editJob'));
+  await captureScreen(page, 'jobs-10-signed-edit');
+  await pressButton(page, t('common.cancel'));
   await pressButton(page, t('jobs.close.button'));
   await captureScreen(page, 'jobs-11-confirm');
   await pressButton(page, t('jobs.close.confirm'));
@@ -150,4 +157,48 @@ test('a whole-site visit', async ({ page }) => {
   await pressButton(page, t('visits.signAndFinish'));
   await getText(page, t('jobs.signature.signedBy')).waitFor();
   await captureScreen(page, 'jobs-26-visit-finished');
+});
+
+test('a failed save', async ({ page }) => {
+  await launchLocalizedApp(page);
+  await pressText(page, 'Lobby split');
+  await getText(page, t('common.saved')).waitFor();
+  // The preview stores each commit in IndexedDB.
+  await page.evaluate(() => {
+    window.IDBObjectStore.prototype.put = () => {
+      throw new Error('database or disk is full');
+    };
+  });
+  await pressButton(page, t('jobs.checklist.checkRemaining'));
+  await getText(page, t('jobs.notSaved')).waitFor();
+  await captureScreen(page, 'jobs-27-failed-save');
+});
+
+test('the photo limit', async ({ page }) => {
+  await launchLocalizedApp(page);
+  await pressText(page, 'Lobby split');
+  await openStep(page, t('jobs.steps.photos'));
+  const files = Array(MAXIMUM_JOB_PHOTO_COUNT).fill('assets/icon.png');
+  await chooseFiles(page, () => addBeforePhotos(page), files);
+  const limitText = t('jobs.photos.limit', { maximum: MAXIMUM_JOB_PHOTO_COUNT });
+  await getText(page, limitText).waitFor({ timeout: 120_000 });
+  await captureScreen(page, 'jobs-28-photo-limit');
+});
+
+test('a cancelled job', async ({ page }) => {
+  await launchLocalizedApp(page);
+  await pressText(page, 'Lobby split');
+  // Cancelling goes back, so the state stays on screen only if the job is in the stack twice.
+  await pressText(page, t('jobs.systemLink.title'));
+  await pressText(page, t('jobs.inProgress'));
+  await pressButton(page, t('jobs.cancel.button'));
+  await captureScreen(page, 'jobs-29-cancel');
+  await page
+    .getByRole('dialog')
+    .getByRole('button', { name: t('jobs.cancel.confirm') })
+    .click();
+  await getControl(page, 'button', t('jobs.start.button')).waitFor();
+  await pressButton(page, t('common.back'));
+  await getText(page, t('jobs.cancel.doneTitle')).waitFor();
+  await captureScreen(page, 'jobs-30-cancelled');
 });

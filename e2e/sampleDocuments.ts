@@ -11,8 +11,8 @@ import {
   createVisitReportLoader,
 } from '@/services/documentLoaders';
 
-import { addFinishedVisit } from '../../test/documentBuilders';
-import { addClosedJob } from '../../test/jobBuilders';
+import { addFinishedVisit } from '../test/documentBuilders';
+import { addClosedJob } from '../test/jobBuilders';
 
 const READINGS = {
   lpBar: 2.6,
@@ -196,7 +196,7 @@ export async function seedSampleDocuments(context, t) {
       movements: MOVEMENTS,
       photos: listPhotos(20),
       notes: LONG_NOTE.repeat(3),
-      snapshot: { parts, nextDue: '2027-07-05' },
+      snapshot: { parts, nextDue: '2027-07-05', recheckDue: '2027-02-05' },
     }),
     'sheet-short': createCustomerSheetLoader(butcher.customerId),
     'sheet-long': createCustomerSheetLoader(warehouse.customerId),

@@ -12,6 +12,8 @@ export const CUSTOMER_COLUMNS = [
   'contactName',
   'contactPhone',
 ] as const;
+/** These are appended to the address. */
+export const ADDRESS_PART_COLUMNS = ['postcode', 'town'] as const;
 export const SYSTEM_COLUMNS = [
   'label',
   'brand',
@@ -36,8 +38,7 @@ export const PART_COLUMNS = [
 ] as const;
 
 export const IMPORT_COLUMNS = {
-  // The postcode and the town are appended to the address.
-  customers: [...CUSTOMER_COLUMNS, 'postcode', 'town', ...SYSTEM_COLUMNS],
+  customers: [...CUSTOMER_COLUMNS, ...ADDRESS_PART_COLUMNS, ...SYSTEM_COLUMNS],
   parts: PART_COLUMNS,
 } as const;
 

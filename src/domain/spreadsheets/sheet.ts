@@ -3,8 +3,15 @@ export const MAXIMUM_ROW_COUNT = 100_000;
 /** The header is looked for in this many rows, below any title and notes. */
 export const HEADER_SEARCH_ROW_COUNT = 30;
 
-/** A workbook's numeric cell is a `decimal`. Every other cell is text, and a date is ISO text. */
-export type Cell = string | { decimal: string };
+/** A workbook's numeric cell. Its format can add a `unit`, or show it as other `text`. */
+interface NumericCell {
+  decimal: string;
+  unit?: string;
+  text?: string;
+}
+
+/** A date is ISO text. */
+export type Cell = string | NumericCell;
 
 export interface Sheet {
   name: string;
@@ -14,7 +21,7 @@ export interface Sheet {
 }
 
 export function getCellText(cell: Cell | undefined): string {
-  return typeof cell === 'object' ? cell.decimal : (cell ?? '');
+  return typeof cell === 'object' ? (cell.text ?? cell.decimal) : (cell ?? '');
 }
 
 export function isRowEmpty(row: Cell[]): boolean {

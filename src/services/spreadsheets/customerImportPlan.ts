@@ -4,7 +4,7 @@ import { listAllCustomers, listAllSystems } from '@/database/exportRows';
 import { insertSystem, updateSystem } from '@/database/systems';
 import { type CustomerFields, EMPTY_CUSTOMER_FIELDS } from '@/domain/customer';
 import { buildSearchText } from '@/domain/searchText';
-import { CUSTOMER_COLUMNS } from '@/domain/spreadsheets/columns';
+import { ADDRESS_PART_COLUMNS, CUSTOMER_COLUMNS } from '@/domain/spreadsheets/columns';
 import { EMPTY_SYSTEM_FIELDS, type System, type SystemFields } from '@/domain/system';
 
 import {
@@ -49,6 +49,15 @@ function findMatchingSystem(row: ImportRow, systems: System[]): System | null {
     (serial ? systems.find(hasSerial) : undefined) ??
     namesakes.find((system) => !serial || !system.serial) ??
     null
+  );
+}
+
+/** A customer's details can be written once, above the rows of its other systems. */
+function continuesCustomer(row: ImportRow, customerRow: ImportRow): boolean {
+  // A name without an address can be another branch, which `findMatchingCustomer` decides.
+  if (row.hasValue('customerName') && !row.hasValue('address')) return false;
+  return [...CUSTOMER_COLUMNS, ...ADDRESS_PART_COLUMNS].every(
+    (column) => !row.hasValue(column) || row.getText(column) === customerRow.getText(column),
   );
 }
 
@@ -110,9 +119,11 @@ export async function createCustomerImportPlan(
 
   return {
     addRow(row) {
-      // Merged cells name a customer once, above the rows of its other systems.
-      if (CUSTOMER_COLUMNS.some((column) => row.hasValue(column))) previousCustomerRow = row;
-      const customerRow = previousCustomerRow ?? row;
+      const customerRow =
+        previousCustomerRow && continuesCustomer(row, previousCustomerRow)
+          ? previousCustomerRow
+          : row;
+      previousCustomerRow = customerRow;
       const match = findMatchingCustomer(customerRow);
       const fields = readCustomer(customerRow, match?.fields ?? EMPTY_CUSTOMER_FIELDS);
       const hasSystem = SYSTEM_KEY_COLUMNS.some((column) => row.hasValue(column));

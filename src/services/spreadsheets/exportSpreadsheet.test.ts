@@ -79,6 +79,12 @@ test.each(LANGUAGES)(
   },
 );
 
+test('an export without records is refused', async () => {
+  await expect(exportSpreadsheet(await createTestContext(), 'parts')).rejects.toMatchObject({
+    translationKey: 'spreadsheets.export.empty',
+  });
+});
+
 test("a user's text cannot become a formula", async () => {
   const text = await exportText(await createFilledContext({}), 'customers');
   expect(text).toContain(`"'=Müller & ""Söhne"""`);

@@ -9,6 +9,7 @@ import type { DocumentLocale } from '@/documents/printableDocument';
 import { buildCustomerTable, buildPartTable, buildSystemTable } from '@/documents/recordTables';
 import { toCalendarDate } from '@/domain/calendarDate';
 import type { System } from '@/domain/system';
+import { LocalizedError } from '@/i18n/errors';
 
 import type { ServiceContext } from '../serviceContext';
 import { createDocumentLocale, shareCsv } from '../shareDocument';
@@ -54,6 +55,9 @@ const TABLE_LOADERS: Record<
 export async function exportSpreadsheet(context: ServiceContext, kind: ExportKind): Promise<void> {
   const locale = createDocumentLocale(context, await getProfile(context.database));
   const rows = await TABLE_LOADERS[kind](context.database, locale);
+  // The first row is the header.
+  if (rows.length === 1)
+    throw new LocalizedError(`kind=${kind} has no records`, 'spreadsheets.export.empty');
   const fileName = buildFileName(
     [`${locale.t(`spreadsheets.records.${kind}`)} ${toCalendarDate(new Date())}`],
     'csv',

@@ -14,6 +14,10 @@ import { RowError } from './importErrors';
 
 /** What Excel writes into a CSV file for a long number: its last digits are gone. */
 const ROUNDED_NUMBER_PATTERN = /^\d[.,]\d+E\+\d+$/i;
+/** Such as `#REF!`, `#DIV/0!` or `#¡VALOR!`. */
+const FORMULA_ERROR_PATTERN = /^#[¡¿]?[A-Z/0]+[!?]$/;
+/** `#N/A` in the six languages: a lookup that found no value. */
+const NOT_AVAILABLE_PATTERN = /^#N\/?[ADV]$/;
 
 export interface Conventions {
   decimalSeparator: DecimalSeparator | null;
@@ -35,11 +39,24 @@ export class ImportRow {
   ) {}
 
   private getCell(column: Column): Cell {
-    return this.cells[this.context.mapping[column] ?? -1] ?? '';
+    const cell = this.cells[this.context.mapping[column] ?? -1] ?? '';
+    return NOT_AVAILABLE_PATTERN.test(getCellText(cell)) ? '' : cell;
+  }
+
+  private readCell(column: Column): Cell {
+    const cell = this.getCell(column);
+    if (FORMULA_ERROR_PATTERN.test(getCellText(cell)))
+      throw this.createError(column, this.context.t('spreadsheets.rowError.formulaError'));
+    return cell;
   }
 
   getHeaderText(column: Column): string {
     return getCellText(this.context.headerRow[this.context.mapping[column] ?? -1]);
+  }
+
+  /** Unlike `readText`, never throws. */
+  getText(column: Column): string {
+    return getCellText(this.getCell(column));
   }
 
   hasValue(column: Column): boolean {
@@ -48,7 +65,7 @@ export class ImportRow {
 
   createError(column: Column, cause: string): RowError {
     const { t } = this.context;
-    const value = getCellText(this.getCell(column)).slice(0, 40);
+    const value = this.getText(column).slice(0, 40);
     const label = t(`spreadsheets.columns.${column}`);
     return new RowError(
       value
@@ -58,15 +75,15 @@ export class ImportRow {
   }
 
   readText(column: Column): string | undefined {
-    const text = getCellText(this.getCell(column)).normalize('NFC');
+    const text = getCellText(this.readCell(column)).normalize('NFC');
     if (ROUNDED_NUMBER_PATTERN.test(text))
       throw this.createError(column, this.context.t('spreadsheets.rowError.roundedNumber'));
     return text || undefined;
   }
 
   readNumber(column: Column): { decimal: string; unit: string } | undefined {
-    const cell = this.getCell(column);
-    if (typeof cell === 'object') return { decimal: cell.decimal, unit: '' };
+    const cell = this.readCell(column);
+    if (typeof cell === 'object') return { decimal: cell.decimal, unit: cell.unit ?? '' };
     if (isPlaceholder(cell)) return undefined;
     const { readings, unit } = parseNumberCell(cell);
     const decimal = selectReading(readings, this.context.decimalSeparator);
@@ -81,7 +98,7 @@ export class ImportRow {
   }
 
   readDate(column: Column): CalendarDate | undefined {
-    const text = getCellText(this.getCell(column));
+    const text = getCellText(this.readCell(column));
     if (isPlaceholder(text)) return undefined;
     const readings = parseDateCell(text);
     const date = selectReading(readings, this.context.dateOrder);
@@ -96,7 +113,7 @@ export class ImportRow {
   }
 
   readBoolean(column: Column): boolean | undefined {
-    const word = foldText(getCellText(this.getCell(column)));
+    const word = foldText(getCellText(this.readCell(column)));
     if (isPlaceholder(word)) return undefined;
     if (YES_WORDS.includes(word) || NO_WORDS.includes(word)) return YES_WORDS.includes(word);
     throw this.createError(column, this.context.t('spreadsheets.rowError.notBoolean'));

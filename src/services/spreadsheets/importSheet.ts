@@ -69,6 +69,12 @@ function isDecorationRow(cells: Cell[]): boolean {
   return cells.every((cell) => !/[\p{L}\p{N}]/u.test(getCellText(cell)));
 }
 
+/** The header repeated on a printed page, or the lower row of a header with merged cells. */
+function isHeaderRow(cells: Cell[], headerRow: Cell[]): boolean {
+  const matchCount = headerRow.filter((cell, index) => cell && cell === cells[index]).length;
+  return matchCount > 0 && matchCount >= Math.min(2, headerRow.filter(Boolean).length);
+}
+
 function isTotalRow(cells: Cell[]): boolean {
   return TOTAL_WORDS.includes(buildSearchText([getCellText(cells.find((cell) => cell !== ''))]));
 }
@@ -99,9 +105,7 @@ async function buildPlan(
   const errors: ImportPreview['errors'] = [];
 
   function addRow([rowIndex, cells]: [number, Cell[]]) {
-    const isRepeatedHeader =
-      headerRow.length > 0 && headerRow.every((cell, index) => cell === cells[index]);
-    if (isDecorationRow(cells) || isRepeatedHeader) return;
+    if (isDecorationRow(cells) || isHeaderRow(cells, headerRow)) return;
     try {
       if (isTotalRow(cells)) throw new RowError(t('spreadsheets.rowError.totalRow'));
       // An unquoted delimiter inside a value has shifted the cells after it.

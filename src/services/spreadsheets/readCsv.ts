@@ -15,13 +15,19 @@ import { createRowLimitError } from './importErrors';
 
 const DELIMITERS = [',', ';', '\t', '|'];
 const MINIMUM_UTF8_CONFIDENCE = 80;
+/** chardet makes about 30 passes over its input, which takes seconds for each megabyte on Hermes. */
+const ENCODING_SAMPLE_BYTES = 16 * 1024;
 
 /**
  * A byte order mark overrides the encoding. Windows-1252 is the legacy encoding of all six
  * languages, and chardet confuses it with its neighbours on a short file.
  */
 function decodeText(bytes: Uint8Array): string {
-  const isUtf8 = analyse(bytes).some(
+  const sampleStart = Math.max(
+    bytes.findIndex((byte) => byte > 0x7f),
+    0,
+  );
+  const isUtf8 = analyse(bytes.subarray(sampleStart, sampleStart + ENCODING_SAMPLE_BYTES)).some(
     ({ name, confidence }) => name === 'UTF-8' && confidence >= MINIMUM_UTF8_CONFIDENCE,
   );
   return legacyHookDecode(bytes, isUtf8 ? 'utf-8' : 'windows-1252');

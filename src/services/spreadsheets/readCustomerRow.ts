@@ -51,7 +51,11 @@ export function createCustomerRowReaders({ t, profile }: PlanContext) {
     const kilogramsPerUnit = KILOGRAMS_PER_MASS_WORD.get(
       charge.unit.toLowerCase() || headerUnit || profile.massUnit,
     );
-    if (!kilogramsPerUnit) throw row.createError('charge', t('spreadsheets.rowError.notNumber'));
+    if (!kilogramsPerUnit)
+      throw row.createError(
+        'charge',
+        t('spreadsheets.rowError.unknownUnit', { unit: charge.unit }),
+      );
     return Big(charge.decimal).times(kilogramsPerUnit).toFixed();
   }
 

@@ -13,7 +13,12 @@ const SYMBOL_CURRENCIES = new Map([
   ['€', 'EUR'],
   ['EURO', 'EUR'],
   ['£', 'GBP'],
+  ['US$', 'USD'],
 ]);
+
+function toCurrencyCode(text: string): string {
+  return SYMBOL_CURRENCIES.get(text.toUpperCase()) ?? text.toUpperCase();
+}
 
 /** Returns a function that applies a row to a part's stored details. An empty cell erases nothing. */
 export function createPartRowReader({ t, formats, profile }: PlanContext) {
@@ -21,12 +26,12 @@ export function createPartRowReader({ t, formats, profile }: PlanContext) {
   const schema = createPartSchema(t, formats).extend({
     qty: createOptionalQtySchema(t, formats, -MAXIMUM_STOCK_QTY),
   });
-  const defaultSymbol = formats.formatMoney('0', profile.currency);
+  const defaultSymbol = formats.formatMoney('0', profile.currency).toUpperCase();
 
   function readQuantity(row: ImportRow, column: 'qty' | 'minQty') {
     const quantity = row.readNumber(column);
     if (!quantity?.unit || PIECE_WORDS.includes(foldText(quantity.unit))) return quantity?.decimal;
-    throw row.createError(column, t('spreadsheets.rowError.notNumber'));
+    throw row.createError(column, t('spreadsheets.rowError.unknownUnit', { unit: quantity.unit }));
   }
 
   /** From the currency column, the price cell or the price's header, in that order. */
@@ -35,13 +40,16 @@ export function createPartRowReader({ t, formats, profile }: PlanContext) {
       .getHeaderText('unitPrice')
       .match(/[€£$]|\b[A-Z]{3}\b/g)
       ?.find((word) => word.length === 1 || isCurrencyCode(word));
+    // Several currencies use `$` or `kr`, so a code in the header decides which one it is.
+    const isUnitAmbiguous = !isCurrencyCode(toCurrencyCode(priceUnit));
+    const cellUnit = isUnitAmbiguous && isCurrencyCode(headerUnit ?? '') ? '' : priceUnit;
     const text = (
       row.readText('currency') ||
-      priceUnit ||
+      cellUnit ||
       headerUnit ||
       profile.currency
     ).toUpperCase();
-    const code = SYMBOL_CURRENCIES.get(text) ?? text;
+    const code = toCurrencyCode(text);
     if (isCurrencyCode(code)) return code;
     if (defaultSymbol.includes(text)) return profile.currency;
     throw row.createError(

@@ -5,12 +5,7 @@ import { unzipSync } from 'fflate';
 import { listAllSystems } from '@/database/exportRows';
 import { listParts } from '@/database/parts';
 
-import {
-  buildWorkbook,
-  DATE_STYLE,
-  FIVE_DIGIT_STYLE,
-  importContent,
-} from '../../../test/spreadsheetFixtures';
+import { buildWorkbook, importContent } from '../../../test/spreadsheetFixtures';
 import { createTestContext } from '../../../test/testContext';
 
 const HEADER = ['Code', 'Name', 'Price'];
@@ -44,7 +39,7 @@ test.each([
   ['a workbook', buildWorkbook([HEADER, ['00123', 'Kältemittelöl', 1000.9900000000001]])],
   [
     'a workbook with a padded number',
-    buildWorkbook([HEADER, [{ value: 123, style: FIVE_DIGIT_STYLE }, 'Kältemittelöl', 1000.99]]),
+    buildWorkbook([HEADER, [{ value: 123, format: '00000' }, 'Kältemittelöl', 1000.99]]),
   ],
   [
     'a workbook with a cover sheet',
@@ -55,6 +50,12 @@ test.each([
   expect(await listParts(context.database)).toMatchObject([EXPECTED_PART]);
 });
 
+test('Windows-1252 is recognized after a long run of ASCII', async () => {
+  const content = Buffer.from(`Name${'\n'.repeat(40_000)}Kältemittelöl`, 'latin1');
+  await importContent(context, 'parts', content);
+  expect(await listParts(context.database)).toMatchObject([{ name: 'Kältemittelöl' }]);
+});
+
 test("a workbook's date keeps its day west of UTC", async () => {
   globalThis.setProcessTimeZone('America/Los_Angeles');
   await importContent(
@@ -62,7 +63,7 @@ test("a workbook's date keeps its day west of UTC", async () => {
     'customers',
     buildWorkbook([
       ['Customer', 'System', 'Warranty'],
-      ['Conti', 'Cold room', { value: 46477, style: DATE_STYLE }],
+      ['Conti', 'Cold room', { value: 46477, format: 'dd/mm/yyyy' }],
     ]),
   );
   expect(await listAllSystems(context.database)).toMatchObject([{ warrantyUntil: '2027-03-31' }]);

@@ -101,6 +101,31 @@ test('a page about the word ranks above one that mentions it', async () => {
   expect((await searchPageNumbers(context, 'defrost'))[0]).toBe(2);
 });
 
+describe('with more than 1,000 matching pages', () => {
+  const FIRST_RESULT = { offset: 0, limit: 1 };
+  let oldManualId;
+
+  beforeEach(async () => {
+    oldManualId = await addIndexedManual(context, ['E04 fan fault: reset E04', 'Subcooler'], 'Old');
+    await addIndexedManual(context, Array(1001).fill('Terminal E04 of the fan is spare'), 'New');
+  });
+
+  test.each(['E04', 'E 04', 'subcooler'])(
+    '%s finds its best page in the oldest manual',
+    async (query) => {
+      expect(await searchPages(context.database, { query }, FIRST_RESULT)).toMatchObject([
+        { manualId: oldManualId, isRankingLimited: false },
+      ]);
+    },
+  );
+
+  test('a common word reports that not every page was ranked', async () => {
+    expect(await searchPages(context.database, { query: 'fan' }, FIRST_RESULT)).toMatchObject([
+      { isRankingLimited: true },
+    ]);
+  });
+});
+
 test('a search within a manual leaves out the others', async () => {
   await addIndexedManual(context, ['Fan']);
   const manualId = await addIndexedManual(context, ['Index', 'Fan', 'Fans']);

@@ -7,7 +7,9 @@ import type { Page } from './records';
  * Ranking costs time for every match, so a term on more pages than this is ranked among the most
  * recently added ones. A search within one manual ranks every match.
  */
-const MAXIMUM_RANKED_PAGE_COUNTS = { manual_words: 1000, manual_trigrams: 400 };
+const MAXIMUM_RANKED_PAGE_COUNTS = { code: 4000, wholeWords: 1000, partialWords: 400 };
+/** A fault code such as `e04`. It can be common, and still has one page that explains it. */
+const CODE_PATTERN = /^[a-z]{1,3}\d+[a-z]?$/;
 
 export interface PageSearch {
   query: string;
@@ -21,10 +23,13 @@ export interface PageResult {
   manualTitle: string;
   pageNumber: number;
   text: string;
+  /** The query matches more pages than were ranked, so a better one may be missing. */
+  isRankingLimited: boolean;
 }
 
 interface IndexQuery {
-  index: keyof typeof MAXIMUM_RANKED_PAGE_COUNTS;
+  index: 'manual_words' | 'manual_trigrams';
+  maximumPageCount: number;
   /** A term has only letters and digits, so none can end its quotes in this FTS5 expression. */
   expression: string;
 }
@@ -54,24 +59,38 @@ function buildTrigramExpression(term: string): string {
 /** From the best kind of match to the weakest: adjacent words, whole words, parts of words. */
 function buildIndexQueries(terms: string[]): IndexQuery[] {
   const distinctTerms = [...new Set(terms)];
-  const separateQueries: IndexQuery[] = [
-    { index: 'manual_words', expression: `"${distinctTerms.join('" AND "')}"` },
-    {
-      index: 'manual_trigrams',
-      expression: distinctTerms.map(buildTrigramExpression).join(' AND '),
-    },
-  ];
-  if (terms.length === 1) return separateQueries;
-
-  const expression = `"${terms.join('')}" OR ${buildNearExpression(distinctTerms, terms.length)}`;
-  return [{ index: 'manual_words', expression }, ...separateQueries];
+  const joinedTerm = terms.join('');
+  const { code, wholeWords, partialWords } = MAXIMUM_RANKED_PAGE_COUNTS;
+  const adjacentQuery: IndexQuery = {
+    index: 'manual_words',
+    expression:
+      terms.length === 1
+        ? `"${joinedTerm}"`
+        : `"${joinedTerm}" OR ${buildNearExpression(distinctTerms, terms.length)}`,
+    maximumPageCount: CODE_PATTERN.test(joinedTerm) ? code : wholeWords,
+  };
+  const scatteredQuery: IndexQuery = {
+    index: 'manual_words',
+    expression: `"${distinctTerms.join('" AND "')}"`,
+    maximumPageCount: wholeWords,
+  };
+  const partialQuery: IndexQuery = {
+    index: 'manual_trigrams',
+    expression: distinctTerms.map(buildTrigramExpression).join(' AND '),
+    maximumPageCount: partialWords,
+  };
+  return [adjacentQuery, ...(terms.length > 1 ? [scatteredQuery] : []), partialQuery];
 }
 
-async function rankPageIds(session: Session, { index, expression }: IndexQuery, manualId?: string) {
+async function rankPageIds(
+  session: Session,
+  { index, expression, maximumPageCount }: IndexQuery,
+  manualId?: string,
+) {
   // One statement inserts a manual's pages, so no other manual has an id in their range.
   const scope =
     manualId === undefined
-      ? { sql: `ORDER BY rowid DESC LIMIT ${MAXIMUM_RANKED_PAGE_COUNTS[index]}`, parameters: [] }
+      ? { sql: `ORDER BY rowid DESC LIMIT ${maximumPageCount}`, parameters: [] }
       : {
           sql: `AND rowid >= (SELECT min(id) FROM manual_pages WHERE manual_id = ?)
                 AND rowid <= (SELECT max(id) FROM manual_pages WHERE manual_id = ?)`,
@@ -98,11 +117,16 @@ export async function searchPages(
   if (terms.length === 0) return [];
 
   const pageIds = new Set<number>();
+  let isRankingLimited = false;
   for (const indexQuery of buildIndexQueries(terms)) {
     if (pageIds.size >= offset + limit) break;
-    for (const pageId of await rankPageIds(session, indexQuery, manualId)) pageIds.add(pageId);
+    const rankedIds = await rankPageIds(session, indexQuery, manualId);
+    // A weaker kind of match that follows the first results cannot hide the best page.
+    if (pageIds.size === 0 && manualId === undefined)
+      isRankingLimited = rankedIds.length === indexQuery.maximumPageCount;
+    for (const pageId of rankedIds) pageIds.add(pageId);
   }
-  return session.queryRows(
+  const rows = await session.queryRows<Omit<PageResult, 'isRankingLimited'>>(
     `SELECT CAST(manual_pages.id AS TEXT) AS id, manual_id AS manualId, title AS manualTitle,
        page_number AS pageNumber, text
      FROM json_each(?) AS ranked
@@ -111,4 +135,5 @@ export async function searchPages(
      ORDER BY ranked.key`,
     [JSON.stringify([...pageIds].slice(offset, offset + limit))],
   );
+  return rows.map((row) => ({ ...row, isRankingLimited }));
 }

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { AppText } from '@/components/AppText';
 import { NoMatchesState } from '@/components/NoMatchesState';
 import { Notice } from '@/components/Notice';
 import { PagedList } from '@/components/PagedList';
@@ -39,6 +40,8 @@ export function PageResultList({ search, otherResults, onSelect }: PageResultLis
   const hasPages = Boolean(resultsQuery.data?.length);
   const isPendingNoticeShown = pageCounts.pending > 0;
   const isFailedNoticeShown = pageCounts.failed > 0 && resultsQuery.data?.length === 0;
+  const isRankingLimited = resultsQuery.data?.[0]?.isRankingLimited;
+  const hasHeader = isPendingNoticeShown || isFailedNoticeShown || isRankingLimited || otherResults;
 
   const header = (
     <Stack gap="md">
@@ -53,6 +56,11 @@ export function PageResultList({ search, otherResults, onSelect }: PageResultLis
       )}
       {otherResults}
       {otherResults && hasPages && <SectionTitle title={t('library.pages')} />}
+      {isRankingLimited && (
+        <AppText variant="caption" color="textSecondary">
+          {t('library.search.rankingLimited')}
+        </AppText>
+      )}
     </Stack>
   );
   return (
@@ -60,7 +68,7 @@ export function PageResultList({ search, otherResults, onSelect }: PageResultLis
       // New results start at the top, where the best ones are.
       key={resultsQuery.data?.[0]?.query}
       query={resultsQuery}
-      header={isPendingNoticeShown || isFailedNoticeShown || otherResults ? header : undefined}
+      header={hasHeader ? header : undefined}
       renderRow={(result) => (
         <PageResultRow
           result={result}

@@ -1,4 +1,5 @@
 import { getPreference, type Preference, setPreference } from '@/database/preferences';
+import { findRefrigerant } from '@/domain/refrigerants/catalog';
 
 import { useAction } from './useAction';
 import { useDatabaseQuery } from './useDatabaseQuery';
@@ -17,7 +18,10 @@ export interface FavouriteRefrigerants {
 
 export function useFavouriteRefrigerants(): FavouriteRefrigerants {
   const { database } = useServiceContext();
-  const query = useDatabaseQuery([FAVOURITES.key], (session) => getPreference(session, FAVOURITES));
+  const query = useDatabaseQuery([FAVOURITES.key], async (session) =>
+    // A backup from another version of the app can name a refrigerant that this one lacks.
+    (await getPreference(session, FAVOURITES)).filter((code) => findRefrigerant(code)),
+  );
   const toggleAction = useAction((refrigerantCode: string) =>
     database.runTransaction(async (session) => {
       const codes = await getPreference(session, FAVOURITES);

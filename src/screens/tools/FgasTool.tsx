@@ -9,15 +9,13 @@ import { ListCard } from '@/components/ListCard';
 import { SectionTitle } from '@/components/SectionTitle';
 import { ServiceBanList } from '@/components/ServiceBanList';
 import { listServiceBans } from '@/domain/serviceBans';
-import { MAXIMUM_CHARGE_KG } from '@/domain/system';
+import { MAXIMUM_CHARGE_KG, MAXIMUM_GWP } from '@/domain/system';
 import { useToday } from '@/hooks/useToday';
 import { useFormats } from '@/stores/profileStore';
 
 import { FgasResult } from './FgasResult';
 import { RefrigerantCard } from './RefrigerantCard';
 import { useToolsState, useToolsStore } from './toolsStore';
-
-const MAXIMUM_GWP = 30_000;
 
 function isOutOfRange(value: number | null, maximum: number): boolean {
   return value !== null && (value < 0 || value > maximum);

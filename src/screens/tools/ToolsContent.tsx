@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { useRef, useState } from 'react';
+import { memo, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/Button';
@@ -12,7 +12,8 @@ import { LineCalculator } from './LineCalculator';
 import { SliderTool } from './slider/SliderTool';
 import { type ToolName, ToolSelector } from './ToolSelector';
 
-export function ToolsContent() {
+/** Memoized, because its parent reloads whenever the slider's state is saved. */
+export const ToolsContent = memo(function ToolsContent() {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const scrollRef = useRef<ScreenScrollHandle>(null);
@@ -47,4 +48,4 @@ export function ToolsContent() {
       {toolName === 'charts' && <ChartsTool />}
     </Screen>
   );
-}
+});

@@ -8,6 +8,7 @@ import { useServiceContext } from '@/hooks/useServiceContext';
 
 import {
   createToolsStore,
+  loadSliderState,
   selectSliderState,
   SLIDER_PREFERENCE,
   type SliderState,
@@ -19,7 +20,7 @@ interface ToolsStoreProviderProps {
   children: ReactNode;
 }
 
-/** Creates the store, and saves the slider's state whenever it comes to rest. */
+/** Creates the store, saves the slider's state whenever it comes to rest, and follows a restore. */
 export function ToolsStoreProvider({ initialSliderState, children }: ToolsStoreProviderProps) {
   const { t } = useTranslation();
   const { database } = useServiceContext();
@@ -28,7 +29,7 @@ export function ToolsStoreProvider({ initialSliderState, children }: ToolsStoreP
   useEffect(() => {
     let savedState = selectSliderState(store.getState());
     let hasReportedError = false;
-    return store.subscribe((state) => {
+    const unsubscribeFromStore = store.subscribe((state) => {
       if (state.isDragging || shallow(selectSliderState(state), savedState)) return;
       savedState = selectSliderState(state);
       setPreference(database, SLIDER_PREFERENCE, savedState).catch((error: unknown) => {
@@ -37,6 +38,24 @@ export function ToolsStoreProvider({ initialSliderState, children }: ToolsStoreP
         hasReportedError = true;
       });
     });
+
+    async function reloadSliderState() {
+      // The read is queued behind every earlier save, so only a restore makes the two differ.
+      const expectedState = savedState;
+      const storedState = await loadSliderState(database);
+      if (shallow(storedState, expectedState)) return;
+      savedState = storedState;
+      store.setState({ ...storedState, isDragging: false });
+    }
+    const unsubscribeFromDatabase = database.subscribeToChanges((change) => {
+      // After a failed read the slider keeps its state.
+      if (change === 'all') reloadSliderState().catch(() => undefined);
+    });
+
+    return () => {
+      unsubscribeFromStore();
+      unsubscribeFromDatabase();
+    };
   }, [database, store, t]);
 
   return <ToolsStoreContext value={store}>{children}</ToolsStoreContext>;

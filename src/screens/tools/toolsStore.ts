@@ -1,7 +1,9 @@
 import { createContext, useContext } from 'react';
 import { createStore, type StoreApi, useStore } from 'zustand';
 
-import type { Preference } from '@/database/preferences';
+import type { Session } from '@/database/connection';
+import { getPreference, type Preference } from '@/database/preferences';
+import { findRefrigerant } from '@/domain/refrigerants/catalog';
 
 import type { QuantityName } from './conversions';
 
@@ -46,6 +48,12 @@ export const SLIDER_PREFERENCE: Preference<SliderState> = {
   key: 'slider',
   defaultValue: { refrigerantCode: 'R-448A', gaugePressureBar: 2.6, activeScale: 'pressure' },
 };
+
+/** A backup from another version of the app can name a refrigerant that this one lacks. */
+export async function loadSliderState(session: Session): Promise<SliderState> {
+  const state = await getPreference(session, SLIDER_PREFERENCE);
+  return findRefrigerant(state.refrigerantCode) ? state : SLIDER_PREFERENCE.defaultValue;
+}
 
 export function selectSliderState({
   refrigerantCode,

@@ -59,7 +59,6 @@ const styles = StyleSheet.create({
     flexGrow: 1,
     justifyContent: 'center',
     gap: 0,
-    padding: 0,
     paddingVertical: 10,
     paddingLeft: 14,
     paddingRight: 6,

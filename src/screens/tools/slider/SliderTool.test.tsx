@@ -1,8 +1,9 @@
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor, within } from '@testing-library/react-native';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 
 import { UNIT_PRESETS } from '@/domain/units';
 
+import { exportArchiveBytes, PICKED_ARCHIVE_PATH } from '../../../../test/backupFixtures';
 import {
   fillField,
   flushPendingWork,
@@ -109,6 +110,49 @@ test('a drag of the pressure scale lands on a round pressure', async () => {
   await openTool('P/T');
   await dragScale('pressure', -5);
   await waitFor(() => expectReadout('Pressure', '2.00 bar g'));
+});
+
+test('a drag re-renders no text but the readouts and the glide', async () => {
+  await openTool('P/T');
+  const listTexts = () => screen.getAllByText(/./, { includeHiddenElements: true });
+  // A render gives an element a new props object, even if its values are equal.
+  const propsBeforeDrag = new Set(listTexts().map((text) => text.props));
+  await dragScale('pressure', -5);
+  await waitFor(() => expectReadout('Pressure', '2.00 bar g'));
+  await flushPendingWork();
+
+  const expectedTexts = [
+    screen.getByText(/glide/i),
+    ...screen
+      .getAllByRole('button', { name: /^(Pressure|Dew point|Bubble point): / })
+      .flatMap((readout) => within(readout).getAllByText(/./)),
+  ];
+  const otherRenderedTexts = listTexts().filter(
+    (text) => !propsBeforeDrag.has(text.props) && !expectedTexts.includes(text),
+  );
+  expect(otherRenderedTexts.map((text) => text.props.children)).toEqual([]);
+});
+
+test('the slider and the favourites follow a restored backup', async () => {
+  const oldPhone = await openTool('P/T', { refrigerantCode: 'R-407C' });
+  await typeValue('Pressure', '4');
+  await pressButton(/R-407C.*favourites/);
+  screen.unmount();
+  const archiveBytes = await exportArchiveBytes(oldPhone);
+
+  const { device } = await openTool('P/T');
+  await device.fileStore.writeBytes(PICKED_ARCHIVE_PATH, archiveBytes);
+  jest
+    .spyOn(device.documentPicker, 'pickDocument')
+    .mockResolvedValue({ path: PICKED_ARCHIVE_PATH, name: 'Backup.zip', sizeBytes: 1 });
+  await openTab('More');
+  for (const name of [/^Backup/, 'Import backup', 'Replace all data', 'OK', 'Back'])
+    await pressButton(name);
+  await openTab('Tools');
+
+  expectReadout('Pressure', '4.00 bar g');
+  await pressButton('R-32');
+  expect(screen.getByRole('button', { name: 'R-407C' })).toBeOnTheScreen();
 });
 
 test('the last state survives a restart', async () => {

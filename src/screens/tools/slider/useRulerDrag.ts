@@ -11,7 +11,7 @@ import {
   withDecay,
   withTiming,
 } from 'react-native-reanimated';
-import { scheduleOnRN } from 'react-native-worklets';
+import { scheduleOnRN, scheduleOnUI } from 'react-native-worklets';
 
 import { useServiceContext } from '@/hooks/useServiceContext';
 
@@ -44,10 +44,17 @@ export function useRulerDrag(model: SliderModel, scrollRef: RefObject<ScrollView
     // A new refrigerant or unit redraws the scales, so the ruler jumps.
     isMoving.set(false);
     offset.set(getTargetOffset());
-    const unsubscribe = store.subscribe(({ isDragging, refrigerantCode }) => {
-      if (isDragging || refrigerantCode !== model.refrigerantCode) return;
+    function settleRuler(targetOffset: number, interruptsDrag: boolean) {
+      'worklet';
+      // A busy JavaScript thread can report the end of one drag after the next has started.
+      if (isMoving.get() && !interruptsDrag) return;
       isMoving.set(false);
-      offset.set(withTiming(getTargetOffset(), { duration: SETTLE_DURATION_MS }));
+      offset.set(withTiming(targetOffset, { duration: SETTLE_DURATION_MS }));
+    }
+    const unsubscribe = store.subscribe((state, previousState) => {
+      if (state.isDragging || state.refrigerantCode !== model.refrigerantCode) return;
+      const hasNewPressure = state.gaugePressureBar !== previousState.gaugePressureBar;
+      scheduleOnUI(settleRuler, getTargetOffset(), hasNewPressure);
     });
     return () => {
       unsubscribe();
@@ -85,7 +92,7 @@ export function useRulerDrag(model: SliderModel, scrollRef: RefObject<ScrollView
           scheduleOnRN(startDrag, scale);
         })
         .onChange(({ changeY }) => {
-          // The previous drag can settle, and clear this, after the next one has started.
+          // A step button can clear this while a finger is still on the ruler.
           isMoving.set(true);
           lastMoveTimeMs.set(Date.now());
           offset.set(Math.min(Math.max(offset.get() + changeY, 0), length));

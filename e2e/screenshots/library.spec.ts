@@ -76,6 +76,8 @@ test('photos and indexing', async ({ page }) => {
   await fillField(page, t('library.manualTitle'), title);
   await captureScreen(page, 'library-photos');
   await pressButton(page, t('common.save'));
+  await getText(page, t('library.import.added')).waitFor();
+  await getText(page, t('library.import.added')).waitFor({ state: 'hidden' });
   await pressText(page, t('library.indexing.failed', { count: 2 }));
   await captureScreen(page, 'library-photo-viewer');
   await pressButton(page, t('common.back'));

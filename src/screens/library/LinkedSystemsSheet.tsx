@@ -29,17 +29,6 @@ export function LinkedSystemsSheet({ manualId, onClose }: { manualId: string; on
 
   // The sheet would cover the dialog of a failed write.
   if (isDialogOpen) return null;
-  if (isPicking) {
-    return (
-      <SystemPicker
-        onSelect={(system) => {
-          setIsPicking(false);
-          linkAction.run(system.id);
-        }}
-        onClose={() => setIsPicking(false)}
-      />
-    );
-  }
   return (
     <Sheet title={t('library.systems.title')} onClose={onClose}>
       <AppText color="textSecondary">{t('library.systems.hint')}</AppText>
@@ -59,6 +48,16 @@ export function LinkedSystemsSheet({ manualId, onClose }: { manualId: string; on
         icon="add"
         onPress={() => setIsPicking(true)}
       />
+      {/* Nested, because iOS cannot present one sheet while it dismisses another. */}
+      {isPicking && (
+        <SystemPicker
+          onSelect={(system) => {
+            setIsPicking(false);
+            linkAction.run(system.id);
+          }}
+          onClose={() => setIsPicking(false)}
+        />
+      )}
     </Sheet>
   );
 }

@@ -18,6 +18,8 @@ const LABEL_COLORS: Record<ReadoutName, ColorName> = {
   saturation: 'primary',
 };
 const LARGE_READING_MINIMUM_WIDTH = 380;
+/** A longer pressure unit would wrap at high pressures, and the cards would jump during a drag. */
+const MAXIMUM_INLINE_UNIT_LENGTH = { large: 5, small: 2 };
 
 export function ReadoutCards({ onPress }: { onPress(name: ReadoutName): void }) {
   const { t } = useTranslation();
@@ -25,6 +27,9 @@ export function ReadoutCards({ onPress }: { onPress(name: ReadoutName): void }) 
   const { width, fontScale } = useWindowDimensions();
   const refrigerantCode = useToolsState((state) => state.refrigerantCode);
   const gaugePressureBar = useToolsState((state) => state.gaugePressureBar);
+  const isLarge = width / fontScale >= LARGE_READING_MINIMUM_WIDTH;
+  const isUnitInline = (unit: string) =>
+    unit.length <= MAXIMUM_INLINE_UNIT_LENGTH[isLarge ? 'large' : 'small'];
 
   return listReadouts(refrigerantCode, gaugePressureBar, t, formats).map(
     ({ name, label, value, unit, caption, valueText }) => (
@@ -37,13 +42,9 @@ export function ReadoutCards({ onPress }: { onPress(name: ReadoutName): void }) 
       >
         <Card style={styles.card}>
           <AppText variant="label" color={LABEL_COLORS[name]}>
-            {label}
+            {isUnitInline(unit) ? label : `${label} · ${unit}`}
           </AppText>
-          <Reading
-            value={value}
-            unit={unit}
-            isLarge={width / fontScale >= LARGE_READING_MINIMUM_WIDTH}
-          />
+          <Reading value={value} unit={isUnitInline(unit) ? unit : ''} isLarge={isLarge} />
           <AppText variant="caption" color={value === null ? 'warning' : 'textSecondary'}>
             {caption}
           </AppText>

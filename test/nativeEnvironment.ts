@@ -1,10 +1,15 @@
+import { Buffer } from 'node:buffer';
+
 import { Directory, File, Paths } from 'expo-file-system';
 import { Platform } from 'react-native';
 
 // For the tests of src/device/native, which run on expo-file-system's own in-memory mock.
 jest.mock('expo-crypto', () => ({ randomUUID: jest.requireActual('node:crypto').randomUUID }));
 
-// That mock always nests a relocated directory in its destination. Both platforms do so only if
+// That mock decodes base64 with the global that test/hermesLimits.ts removes.
+globalThis.Buffer = Buffer;
+
+// It always nests a relocated directory in its destination. Both platforms do so only if
 // the destination exists.
 Directory.prototype.resolveDestination = function resolveDestination(destination) {
   const target = destination.exists ? new Directory(destination, this.name) : destination;

@@ -36,6 +36,8 @@ export function createNodeFileStore(rootDirectory: string): FileStore {
         }),
       );
     },
+    listNames: async (directory) =>
+      existsSync(resolvePath(directory)) ? fs.readdir(resolvePath(directory)) : [],
     readBytes: async (file) => new Uint8Array(await fs.readFile(resolvePath(file))),
     readText: (file) => fs.readFile(resolvePath(file), 'utf8'),
     readBase64: (file) => fs.readFile(resolvePath(file), 'base64'),

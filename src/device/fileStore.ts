@@ -24,6 +24,8 @@ export interface FileStore {
   getSizeBytes(path: string): Promise<number>;
   /** Direct children only; empty if the directory does not exist. */
   listDirectory(path: string): Promise<DirectoryEntry[]>;
+  /** The names that `listDirectory` gives, without its native call per child. */
+  listNames(path: string): Promise<string[]>;
   readBytes(path: string): Promise<Uint8Array>;
   readText(path: string): Promise<string>;
   readBase64(path: string): Promise<string>;

@@ -11,9 +11,9 @@ export const FILES_DIRECTORY = 'files';
 /** Room for the database to commit, and for a photo whose size is not known in advance. */
 const FREE_SPACE_MARGIN_BYTES = 20 * 1024 * 1024;
 /** A younger file may belong to a picker's result or to an open share sheet. */
-const MINIMUM_ORPHAN_AGE_MS = 60 * 60 * 1000;
+const TEMPORARY_FILE_LIFETIME_MS = 60 * 60 * 1000;
 
-/** The files of saves in progress. Age does not protect them: iOS copies a file with its date. */
+/** The files of saves in progress, which the orphan sweep must keep. */
 const uncommittedPaths = new Set<string>();
 
 export interface NewFile {
@@ -92,34 +92,26 @@ export async function runTransactionReleasingFiles<Result>(
 /** Deletes what an interrupted save, delete, share or restore left behind. */
 export async function deleteOrphanFiles(context: ServiceContext): Promise<void> {
   const { fileStore } = context.device;
-  const cutoffMs = Date.now() - MINIMUM_ORPHAN_AGE_MS;
+  const cutoffMs = Date.now() - TEMPORARY_FILE_LIFETIME_MS;
   await deleteReleasedFiles(context);
-  await deleteFiles(fileStore, await listPathsBefore(fileStore, TEMPORARY_DIRECTORY, cutoffMs));
-  await deleteUnreferencedFiles(context, cutoffMs);
-}
-
-/** Deletes the stored files that no row refers to and that were last modified before `cutoffMs`. */
-export async function deleteUnreferencedFiles(
-  context: ServiceContext,
-  cutoffMs: number,
-): Promise<void> {
-  const { fileStore } = context.device;
-  // Listing years of photos takes seconds, so it must not hold the database queue.
-  const paths = await listPathsBefore(fileStore, FILES_DIRECTORY, cutoffMs);
-  // The transaction holds the queue, so a restore cannot adopt a file that is about to go.
-  await context.database.runTransaction(async (session) => {
-    const referencedPaths = new Set(await listReferencedPaths(session));
-    await deleteFiles(
-      fileStore,
-      paths.filter((path) => !referencedPaths.has(path) && !uncommittedPaths.has(path)),
-    );
-  });
-}
-
-async function listPathsBefore(fileStore: FileStore, directory: string, cutoffMs: number) {
-  return (await fileStore.listDirectory(directory))
+  const expiredPaths = (await fileStore.listDirectory(TEMPORARY_DIRECTORY))
     .filter((entry) => entry.modifiedAtMs < cutoffMs)
-    .map((entry) => `${directory}/${entry.name}`);
+    .map((entry) => `${TEMPORARY_DIRECTORY}/${entry.name}`);
+  await deleteFiles(fileStore, expiredPaths);
+  await deleteUnreferencedFiles(context);
+}
+
+/** Deletes the stored files that neither a row nor a save in progress refers to. */
+export async function deleteUnreferencedFiles({ database, device }: ServiceContext): Promise<void> {
+  const names = await device.fileStore.listNames(FILES_DIRECTORY);
+  // The transaction holds the queue, so a restore cannot adopt a file that is about to go.
+  await database.runTransaction(async (session) => {
+    const referencedPaths = new Set(await listReferencedPaths(session));
+    const orphanPaths = names
+      .map((name) => `${FILES_DIRECTORY}/${name}`)
+      .filter((path) => !referencedPaths.has(path) && !uncommittedPaths.has(path));
+    await deleteFiles(device.fileStore, orphanPaths);
+  });
 }
 
 // A failure here must not fail the write that has already committed: the orphan sweep retries.

@@ -32,6 +32,21 @@ export async function openBrowserFileStore(): Promise<FileStore> {
     return [...files].filter(([path]) => path === root || path.startsWith(`${root}/`));
   }
 
+  async function listDirectory(directory: string) {
+    const children = new Map<string, DirectoryEntry>();
+    for (const [path, { bytes, modifiedAtMs }] of listTree(directory)) {
+      const [name = '', ...deeperSegments] = path.slice(directory.length + 1).split('/');
+      const isDirectory = deeperSegments.length > 0;
+      children.set(name, {
+        name,
+        isDirectory,
+        sizeBytes: isDirectory ? 0 : bytes.length,
+        modifiedAtMs,
+      });
+    }
+    return [...children.values()];
+  }
+
   const fileStore: FileStore = {
     getUri(path) {
       const type = MIME_TYPES[path.split('.').pop() ?? ''];
@@ -43,20 +58,8 @@ export async function openBrowserFileStore(): Promise<FileStore> {
     },
     exists: async (path) => listTree(path).length > 0,
     getSizeBytes: async (path) => getBytes(path).length,
-    async listDirectory(directory) {
-      const children = new Map<string, DirectoryEntry>();
-      for (const [path, { bytes, modifiedAtMs }] of listTree(directory)) {
-        const [name = '', ...deeperSegments] = path.slice(directory.length + 1).split('/');
-        const isDirectory = deeperSegments.length > 0;
-        children.set(name, {
-          name,
-          isDirectory,
-          sizeBytes: isDirectory ? 0 : bytes.length,
-          modifiedAtMs,
-        });
-      }
-      return [...children.values()];
-    },
+    listDirectory,
+    listNames: async (directory) => (await listDirectory(directory)).map(({ name }) => name),
     readBytes: async (path) => getBytes(path),
     readText: async (path) => Buffer.from(getBytes(path)).toString(),
     readBase64: async (path) => Buffer.from(getBytes(path)).toString('base64'),

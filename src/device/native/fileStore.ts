@@ -26,19 +26,23 @@ async function relocateEntry(operation: 'copy' | 'move', sourcePath: string, tar
   await source[operation](source instanceof Directory ? resolveDirectory(targetPath) : targetFile);
 }
 
-async function listDirectory(path: string): Promise<DirectoryEntry[]> {
+// `Directory.list` parses a URL per child in one call, which takes seconds for years of photos.
+function listNames(path: string): string[] {
   const directory = resolveDirectory(path);
-  if (!directory.exists) return [];
+  return directory.exists ? (directory.info().files ?? []) : [];
+}
 
+async function listDirectory(path: string): Promise<DirectoryEntry[]> {
   const entries: DirectoryEntry[] = [];
-  for (const [index, child] of directory.list().entries()) {
-    // `info` is synchronous, so years of photos would otherwise block the JavaScript thread.
+  for (const [index, name] of listNames(path).entries()) {
+    // `info` is synchronous, so a large directory would otherwise block the JavaScript thread.
     if ((index + 1) % LISTING_BATCH_SIZE === 0) await new Promise((resolve) => setTimeout(resolve));
-    const { exists, size, modificationTime } = child.info();
-    if (!exists) continue;
+    const child = findEntry(`${path}/${name}`);
+    if (!child) continue;
+    const { size, modificationTime } = child.info();
     const isDirectory = child instanceof Directory;
     entries.push({
-      name: child.name,
+      name,
       isDirectory,
       sizeBytes: isDirectory ? 0 : (size ?? 0),
       modifiedAtMs: modificationTime ?? 0,
@@ -53,6 +57,7 @@ export function createFileStore(): FileStore {
     exists: async (path) => findEntry(path) !== null,
     getSizeBytes: async (path) => getEntry(path).size ?? 0,
     listDirectory,
+    listNames: async (path) => listNames(path),
     readBytes: async (path) => resolveFile(path).bytes(),
     readText: async (path) => resolveFile(path).text(),
     readBase64: async (path) => resolveFile(path).base64(),

@@ -50,7 +50,7 @@ export async function restoreBackup(
   } finally {
     // Cleanup does not decide the outcome: the sweep after the next launch repeats it.
     await Promise.allSettled([
-      deleteUnreferencedFiles(context, Infinity),
+      deleteUnreferencedFiles(context),
       discardStagedBackup(context, staged),
     ]);
   }

@@ -15,7 +15,8 @@ export function BusinessLogo({ path, size }: { path: string | null; size: number
     <View style={[styles.frame, { width: size, height: size }]}>
       <Image
         source={fileStore.getUri(path)}
-        alt={t('settings.business.logo')}
+        accessible
+        accessibilityLabel={t('settings.business.logo')}
         contentFit="contain"
         style={styles.image}
       />

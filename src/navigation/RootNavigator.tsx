@@ -30,8 +30,8 @@ export function RootNavigator() {
       <View style={{ flex: 1 }} aria-hidden={isDialogOpen} collapsable={false}>
         <RootStack />
       </View>
-      <DialogHost />
       <ToastHost />
+      <DialogHost />
       {isReady && <BackgroundTasks />}
     </NavigationContainer>
   );

@@ -15,6 +15,9 @@ interface DueRange {
   includesOpenWindows?: boolean;
 }
 
+/** A group is a card with all of its items, and about three fit on a screen. */
+export const DUE_GROUP_PAGE_SIZE = 12;
+
 const MINIMUM_DATE = '0000-01-01';
 
 /**

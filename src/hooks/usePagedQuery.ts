@@ -17,15 +17,16 @@ export interface PagedQueryState<Row> extends QueryState<Row[]> {
 export function usePagedQuery<Row>(
   key: QueryKey,
   loadPage: (session: Session, page: Page) => Promise<Row[]>,
+  pageSize = PAGE_SIZE,
 ): PagedQueryState<Row> {
   const { database } = useServiceContext();
   const { data, error, refetch, hasNextPage, fetchNextPage } = useInfiniteQuery({
     queryKey: [DATABASE_KEY, ...key],
     queryFn: ({ pageParam: offset }) =>
-      loadTrackedValue(database, (session) => loadPage(session, { offset, limit: PAGE_SIZE })),
+      loadTrackedValue(database, (session) => loadPage(session, { offset, limit: pageSize })),
     initialPageParam: 0,
     getNextPageParam: (lastPage, _pages, lastOffset) =>
-      lastPage.value.length === PAGE_SIZE ? lastOffset + PAGE_SIZE : undefined,
+      lastPage.value.length === pageSize ? lastOffset + pageSize : undefined,
     placeholderData: keepPreviousData,
   });
   const rows = useMemo(() => data?.pages.flatMap((page) => page.value), [data]);

@@ -1,4 +1,4 @@
-import { listDueGroups } from '@/database/dueItems';
+import { DUE_GROUP_PAGE_SIZE, listDueGroups } from '@/database/dueItems';
 import { listCurrentReminders } from '@/database/reminders';
 import type { DueScope } from '@/domain/dueItem';
 import { type PagedQueryState, usePagedQuery } from '@/hooks/usePagedQuery';
@@ -9,8 +9,11 @@ import { buildTodayEntries, type TodayEntry, type TodayFilter } from './todayEnt
 export function useTodayEntries(scope: DueScope, filter: TodayFilter): PagedQueryState<TodayEntry> {
   const { today } = scope;
   const groupFilter = filter === 'reminders' ? 'all' : filter;
-  const groups = usePagedQuery(['dueGroups', scope, groupFilter], async (session, page) =>
-    scope.includesPlans ? listDueGroups(session, scope, groupFilter, page) : [],
+  const groups = usePagedQuery(
+    ['dueGroups', scope, groupFilter],
+    async (session, page) =>
+      scope.includesPlans ? listDueGroups(session, scope, groupFilter, page) : [],
+    DUE_GROUP_PAGE_SIZE,
   );
   const reminders = usePagedQuery(['currentReminders', today], (session, page) =>
     listCurrentReminders(session, today, page),

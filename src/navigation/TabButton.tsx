@@ -67,6 +67,7 @@ export function TabButton({ name, isSelected, badgeCount, onPress }: TabButtonPr
           numberOfLines={1}
           adjustsFontSizeToFit
           maxFontSizeMultiplier={1.2}
+          style={styles.label}
         >
           {label}
         </AppText>
@@ -85,6 +86,8 @@ export function TabButton({ name, isSelected, badgeCount, onPress }: TabButtonPr
 const useStyles = createStyles(({ colors }) => ({
   slot: { flex: 1 },
   tab: { alignItems: 'center', gap: 2, paddingTop: 10, paddingBottom: spacing.xs },
+  // Tight enough for the longest label, French "Aujourd’hui", at 320 dp.
+  label: { letterSpacing: -0.45 },
   iconSlot: { width: 64, height: 28, alignItems: 'center', justifyContent: 'center' },
   raisedRing: {
     position: 'absolute',

@@ -113,8 +113,8 @@ export const fontFamilies = {
 const { regular, semiBold, bold, display } = fontFamilies;
 
 export const typography = {
-  screenTitle: { fontFamily: display, fontSize: 26, lineHeight: 34, letterSpacing: -0.4 },
-  title: { fontFamily: display, fontSize: 19, lineHeight: 25, letterSpacing: -0.2 },
+  screenTitle: { fontFamily: display, fontSize: 26, lineHeight: 34 },
+  title: { fontFamily: display, fontSize: 19, lineHeight: 25 },
   cardTitle: { fontFamily: bold, fontSize: 17, lineHeight: 23, letterSpacing: -0.2 },
   body: { fontFamily: regular, fontSize: 15, lineHeight: 21 },
   bodyStrong: { fontFamily: semiBold, fontSize: 15, lineHeight: 21 },

@@ -5,12 +5,20 @@ import type { System } from '@/domain/system';
 import type { Session } from './connection';
 import { CUSTOMER_COLUMNS } from './customers';
 import { buildSearchCondition, type Page, type StoredRow } from './records';
+import { CANDIDATE_IDS, loadCandidateCondition, type SearchScope } from './searchIndex';
 import { parseSystemRow, SYSTEM_COLUMNS } from './systems';
 
 /** Lets one query mix a customer's and a system's terms, as in "aurora freezer". */
 const COMBINED_SEARCH_TEXT = `customers.search_text || ' ' || systems.search_text`;
 /** A superset of every combined text of one customer, which rules it out in a single test. */
 const CANDIDATE_SEARCH_TEXT = `customers.search_text || ' ' || customers.systems_search_text`;
+
+const SEARCH_SCOPE: SearchScope = {
+  tables: ['customers', 'systems'],
+  sql: `customers.id IN (
+    SELECT id FROM customers WHERE id IN ${CANDIDATE_IDS}
+    UNION SELECT customer_id FROM systems WHERE id IN ${CANDIDATE_IDS})`,
+};
 
 type MatchedSystem = Pick<System, 'id' | 'label' | 'brand' | 'model' | 'serial'>;
 
@@ -24,13 +32,23 @@ export interface SystemListItem extends System {
   customerName: string;
 }
 
+/** Holds for every customer that matches `query`, by its own fields or through a system. */
+async function loadCustomerCondition(session: Session, query: string) {
+  const candidates = await loadCandidateCondition(session, query, SEARCH_SCOPE);
+  const search = buildSearchCondition(CANDIDATE_SEARCH_TEXT, query);
+  return {
+    sql: `${candidates.sql} AND ${search.sql}`,
+    parameters: [...candidates.parameters, ...search.parameters],
+  };
+}
+
 /** In name order. An empty `query` lists every customer. */
 export async function searchCustomers(
   session: Session,
   query: string,
   { limit, offset }: Page,
 ): Promise<CustomerListItem[]> {
-  const candidateMatch = buildSearchCondition(CANDIDATE_SEARCH_TEXT, query);
+  const candidateMatch = await loadCustomerCondition(session, query);
   const ownMatch = buildSearchCondition('customers.search_text', query);
   const systemMatch = buildSearchCondition(COMBINED_SEARCH_TEXT, query);
   const matchingSystems = `FROM systems WHERE customer_id = customers.id AND ${systemMatch.sql}`;
@@ -62,7 +80,7 @@ export async function searchSystems(
 ): Promise<SystemListItem[]> {
   const customerMatch = customerId
     ? { sql: 'customers.id = ?', parameters: [customerId] }
-    : buildSearchCondition(CANDIDATE_SEARCH_TEXT, query);
+    : await loadCustomerCondition(session, query);
   const systemMatch = buildSearchCondition(
     customerId ? 'systems.search_text' : COMBINED_SEARCH_TEXT,
     query,

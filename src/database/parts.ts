@@ -13,6 +13,7 @@ import {
   queryFirstRow,
   updateRecord,
 } from './records';
+import { CANDIDATE_IDS, loadCandidateCondition, type SearchScope } from './searchIndex';
 
 export const PART_COLUMNS = buildSelectList('parts', [
   'id',
@@ -32,6 +33,8 @@ const LIST_VIEWS = {
 };
 
 export type PartListView = keyof typeof LIST_VIEWS;
+
+const SEARCH_SCOPE: SearchScope = { tables: ['parts'], sql: `id IN ${CANDIDATE_IDS}` };
 
 /** SQLite reads a negative limit as no limit. */
 const ALL_ROWS: Page = { offset: 0, limit: -1 };
@@ -112,17 +115,18 @@ export function findPartByBarcode(session: Session, barcode: string): Promise<Pa
 }
 
 /** Without `page`, lists every match. */
-export function listParts(
+export async function listParts(
   session: Session,
   { query = '', view = 'byName' }: { query?: string; view?: PartListView } = {},
   { offset, limit }: Page = ALL_ROWS,
 ): Promise<Part[]> {
   const { condition, order } = LIST_VIEWS[view];
+  const candidates = await loadCandidateCondition(session, query, SEARCH_SCOPE);
   const search = buildSearchCondition('search_text', query);
   return session.queryRows(
-    `SELECT ${PART_COLUMNS} FROM parts WHERE ${condition} AND ${search.sql}
+    `SELECT ${PART_COLUMNS} FROM parts WHERE ${condition} AND ${candidates.sql} AND ${search.sql}
      ORDER BY ${order} LIMIT ? OFFSET ?`,
-    [...search.parameters, limit, offset],
+    [...candidates.parameters, ...search.parameters, limit, offset],
   );
 }
 

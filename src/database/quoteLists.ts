@@ -1,8 +1,8 @@
 import type { Quote, QuoteStatus } from '@/domain/quote';
-import { splitSearchTerms } from '@/domain/searchText';
 
 import type { Session } from './connection';
-import { buildSelectList, type Page } from './records';
+import { buildSearchCondition, buildSelectList, type Page } from './records';
+import { CANDIDATE_IDS, loadCandidateCondition, type SearchScope } from './searchIndex';
 
 const SUMMARY_FIELDS = [
   'id',
@@ -28,17 +28,23 @@ export interface QuoteFilter {
 
 export type QuoteCounts = Record<QuoteStatus | 'all', number>;
 
-const TERM_CONDITION = `(instr(quotes.search_text, ?) > 0
-  OR customer_id IN (SELECT id FROM customers WHERE instr(customers.search_text, ?) > 0))`;
+const SEARCH_SCOPE: SearchScope = {
+  tables: ['quotes', 'customers'],
+  sql: `id IN ${CANDIDATE_IDS} OR customer_id IN ${CANDIDATE_IDS}`,
+};
+
+const TERM_CONDITION = `(quotes.search_text GLOB ?
+  OR customer_id IN (SELECT id FROM customers WHERE customers.search_text GLOB ?))`;
 
 function buildFilterCondition({ customerId, status, query = '' }: QuoteFilter) {
-  const terms = splitSearchTerms(query);
+  const { parameters: patterns } = buildSearchCondition('search_text', query);
   const conditions = [
     customerId && 'customer_id = ?',
-    status && 'status = ?',
-    ...terms.map(() => TERM_CONDITION),
+    // Without the hint, the planner takes the status index over a search's few candidates.
+    status && 'likelihood(status = ?, 0.25)',
+    ...patterns.map(() => TERM_CONDITION),
   ];
-  const parameters = [customerId, status, ...terms.flatMap((term) => [term, term])];
+  const parameters = [customerId, status, ...patterns.flatMap((pattern) => [pattern, pattern])];
   return {
     sql: conditions.filter(Boolean).join(' AND ') || 'TRUE',
     parameters: parameters.filter((parameter) => parameter !== undefined),
@@ -46,17 +52,19 @@ function buildFilterCondition({ customerId, status, query = '' }: QuoteFilter) {
 }
 
 /** Newest first. */
-export function listQuotes(
+export async function listQuotes(
   session: Session,
   filter: QuoteFilter,
   { offset, limit }: Page,
 ): Promise<QuoteSummary[]> {
+  const candidates = await loadCandidateCondition(session, filter.query ?? '', SEARCH_SCOPE);
   const { sql, parameters } = buildFilterCondition(filter);
   return session.queryRows(
     `SELECT ${buildSelectList('quotes', SUMMARY_FIELDS)}, total,
        (SELECT name FROM customers WHERE customers.id = customer_id) AS customerName
-     FROM quotes WHERE ${sql} ORDER BY created_at DESC, number DESC LIMIT ? OFFSET ?`,
-    [...parameters, limit, offset],
+     FROM quotes WHERE ${candidates.sql} AND ${sql}
+     ORDER BY created_at DESC, number DESC LIMIT ? OFFSET ?`,
+    [...candidates.parameters, ...parameters, limit, offset],
   );
 }
 

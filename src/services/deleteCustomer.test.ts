@@ -46,10 +46,11 @@ async function addServicedCustomer() {
   return { customerId, systemId: await addServicedSystem(customerId) };
 }
 
-/** The row count of every table, and every stored file. */
+/** The row count of every table but the index's internal ones, and every stored file. */
 async function captureState() {
   const tables = await context.database.queryRows(
-    `SELECT name FROM sqlite_schema WHERE type = 'table' AND name <> 'number_sequences'`,
+    `SELECT name FROM sqlite_schema WHERE type = 'table' AND name <> 'number_sequences'
+       AND name NOT GLOB 'search_trigrams_*'`,
   );
   const rowCounts = {};
   for (const { name } of tables) {

@@ -8,6 +8,7 @@ import { PLANS_SCHEMA } from './plans';
 import { PROFILE_SCHEMA } from './profile';
 import { QUOTES_SCHEMA } from './quotes';
 import { REMINDERS_SCHEMA } from './reminders';
+import { SEARCH_INDEX_SCHEMA } from './searchIndex';
 import { STORED_FILES_SCHEMA } from './storedFiles';
 import { VISITS_SCHEMA } from './visits';
 
@@ -22,6 +23,7 @@ export function createInitialSchema(session: Session): Promise<void> {
     REMINDERS_SCHEMA,
     PARTS_SCHEMA,
     QUOTES_SCHEMA,
+    SEARCH_INDEX_SCHEMA,
     MANUALS_SCHEMA,
     STORED_FILES_SCHEMA,
     BACKUP_STATE_SCHEMA,

@@ -49,6 +49,30 @@ test('accepted quote', async ({ page }) => {
   await pressText(page, 'Chiller fan capacitors');
   await getControl(page, 'button', t('jobs.start.button')).waitFor();
   await captureScreen(page, 'quotes-accepted');
+  await pressButton(page, t('common.moreActions'));
+  await pressText(page, t('quotes.menu.delete'));
+  await captureScreen(page, 'quotes-delete');
+});
+
+test('failed save', async ({ page }) => {
+  await openQuotes(page);
+  await pressText(page, 'Night blinds');
+  // The preview stores its database in IndexedDB on each commit.
+  await page.evaluate(() => {
+    IDBObjectStore.prototype.put = () => {
+      throw new Error('disk is full');
+    };
+  });
+  await fillField(page, t('quotes.subject'), 'Night blinds and doors');
+  await getText(page, t('common.errors.diskFull')).waitFor();
+  await captureScreen(page, 'quotes-not-saved');
+});
+
+test('no customer to quote for', async ({ page }) => {
+  await openQuotes(page, { data: 'empty', tier: 'pro' });
+  await pressButton(page, t('quotes.add'));
+  await getText(page, t('customers.empty.title')).waitFor();
+  await captureScreen(page, 'quotes-no-customer');
 });
 
 test('free tier', async ({ page }) => {

@@ -9,6 +9,7 @@ import {
 } from '@/domain/part';
 
 import type { Session } from './connection';
+import { beginJobEdit } from './jobs';
 import { getPart } from './parts';
 import { deleteRecord, insertRecord, queryFirstRow, updateRecord } from './records';
 import { recordStockMovements } from './stockMovements';
@@ -24,15 +25,6 @@ export interface StockShortage {
   remainingQty: string;
 }
 
-async function assertJobIsOpen(session: Session, jobId: string): Promise<void> {
-  const job = await queryFirstRow(
-    session,
-    `SELECT id FROM jobs WHERE id = ? AND status IN ('planned', 'inProgress')`,
-    [jobId],
-  );
-  if (!job) throw new Error(`jobId=${jobId} is not an open job`);
-}
-
 /** Adds `qty` to the job's line for the part. Stock moves only when the job closes. */
 export async function addJobPart(
   session: Session,
@@ -46,7 +38,7 @@ export async function addJobPart(
     [jobId, partId],
   );
   if (line) return setJobPartQty(session, jobId, line.id, addQuantities(line.qty, qty));
-  await assertJobIsOpen(session, jobId);
+  await beginJobEdit(session, jobId);
   const { code, name } = await getPart(session, partId);
   await insertRecord(session, 'job_parts', { jobId, partId, code, name, qty });
 }
@@ -58,7 +50,7 @@ export async function setJobPartQty(
   lineId: string,
   qty: string,
 ): Promise<void> {
-  await assertJobIsOpen(session, jobId);
+  await beginJobEdit(session, jobId);
   if (isPositiveQty(qty)) await updateRecord(session, 'job_parts', lineId, { qty });
   else await deleteRecord(session, 'job_parts', lineId);
 }

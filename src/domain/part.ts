@@ -3,6 +3,7 @@ import Big from 'big.js';
 export const MAXIMUM_STOCK_QTY = 1_000_000;
 export const MAXIMUM_UNIT_PRICE = 1_000_000_000;
 export const QTY_FRACTION_DIGITS = 3;
+export const MINIMUM_POSITIVE_QTY = 1 / 10 ** QTY_FRACTION_DIGITS;
 export const UNIT_PRICE_FRACTION_DIGITS = 4;
 
 /** Everything but the quantity, which only a stock movement changes. Numbers are exact decimals. */

@@ -56,3 +56,17 @@ export function createDecimalSchema(t: Translate, formats: NumberFormats, range:
     z.string(t('common.validation.required')),
   );
 }
+
+/** `createOptionalDecimalSchema` with at most `digits` decimals. */
+export function createAmountSchema(
+  t: Translate,
+  formats: NumberFormats,
+  { digits, ...range }: NumberRange & { digits: number },
+) {
+  return createOptionalDecimalSchema(t, formats, range).refine(
+    (decimal) => (decimal?.split('.')[1] ?? '').length <= digits,
+    digits === 0
+      ? t('parts.validation.wholeNumber')
+      : t('parts.validation.fractionDigits', { digits }),
+  );
+}

@@ -9,23 +9,14 @@ import {
   UNIT_PRICE_FRACTION_DIGITS,
 } from '@/domain/part';
 
-import {
-  createOptionalDecimalSchema,
-  createRequiredTextSchema,
-  createTextSchema,
-} from './fieldSchemas';
+import { createAmountSchema, createRequiredTextSchema, createTextSchema } from './fieldSchemas';
 import type { Translate } from './index';
 import type { NumberFormats } from './numberFormats';
 
-function createAmountSchema(
-  t: Translate,
-  formats: NumberFormats,
-  { minimum = 0, maximum, digits }: { minimum?: number; maximum: number; digits: number },
-) {
-  return createOptionalDecimalSchema(t, formats, { minimum, maximum }).refine(
-    (decimal) => (decimal?.split('.')[1] ?? '').length <= digits,
-    t('parts.validation.fractionDigits', { digits }),
-  );
+/** Gives a decimal string, or `null` for an empty field. */
+export function createUnitPriceSchema(t: Translate, formats: NumberFormats) {
+  const limits = { minimum: 0, maximum: MAXIMUM_UNIT_PRICE, digits: UNIT_PRICE_FRACTION_DIGITS };
+  return createAmountSchema(t, formats, limits);
 }
 
 /** Gives a decimal string, or `null` for an empty field. */
@@ -41,10 +32,7 @@ export function createPartSchema(t: Translate, formats: NumberFormats) {
     name: createRequiredTextSchema(t),
     code: createTextSchema(t),
     barcode: createTextSchema(t, MAXIMUM_BARCODE_LENGTH).transform((barcode) => barcode || null),
-    unitPrice: createAmountSchema(t, formats, {
-      maximum: MAXIMUM_UNIT_PRICE,
-      digits: UNIT_PRICE_FRACTION_DIGITS,
-    }),
+    unitPrice: createUnitPriceSchema(t, formats),
     qty: qtySchema,
     minQty: qtySchema,
   });

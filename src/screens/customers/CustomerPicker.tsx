@@ -1,6 +1,8 @@
+import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { Button } from '@/components/Button';
 import { EmptyState } from '@/components/EmptyState';
 import { ListRow } from '@/components/ListRow';
 import { searchCustomers } from '@/database/customerSearch';
@@ -18,10 +20,17 @@ interface CustomerPickerProps {
 
 export function CustomerPicker({ onSelect, onClose }: CustomerPickerProps) {
   const { t } = useTranslation();
+  const navigation = useNavigation();
   const [searchText, setSearchText] = useState('');
   const query = usePagedQuery(['customers', searchText], (session, page) =>
     searchCustomers(session, searchText, page),
   );
+
+  function addCustomer() {
+    onClose();
+    navigation.navigate('CustomerEditor', {});
+  }
+
   return (
     <SearchSheet
       title={t('customers.pickerTitle')}
@@ -35,6 +44,7 @@ export function CustomerPicker({ onSelect, onClose }: CustomerPickerProps) {
           title={customer.name}
           subtitle={customer.address}
           leading={<CustomerAvatar name={customer.name} />}
+          trailing={null}
           onPress={() => onSelect(customer)}
         />
       )}
@@ -42,8 +52,10 @@ export function CustomerPicker({ onSelect, onClose }: CustomerPickerProps) {
         <EmptyState
           icon="people"
           title={t('customers.empty.title')}
-          message={t('customers.empty.pickerMessage')}
-        />
+          message={t('customers.empty.message')}
+        >
+          <Button label={t('customers.empty.action')} icon="add" onPress={addCustomer} />
+        </EmptyState>
       }
     />
   );

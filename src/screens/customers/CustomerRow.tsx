@@ -9,6 +9,7 @@ import type { CustomerListItem } from '@/database/customerSearch';
 import { formatProductName } from '@/domain/system';
 import { createStyles, radius, spacing } from '@/theme';
 
+import { SystemDetails } from '../systems/SystemDetails';
 import { CustomerAvatar } from './CustomerAvatar';
 
 /** A system that the search matched appears under its customer, and opens directly. */
@@ -24,6 +25,7 @@ export function CustomerRow({ customer }: { customer: CustomerListItem }) {
         title={name}
         subtitle={address}
         leading={<CustomerAvatar name={name} />}
+        trailing={null}
         onPress={() => navigation.navigate('Customer', { customerId: id })}
       >
         <AppText variant="caption" color="textSecondary">
@@ -34,12 +36,11 @@ export function CustomerRow({ customer }: { customer: CustomerListItem }) {
         <View style={styles.match}>
           <ListRow
             title={matchedSystem.label}
-            subtitle={[formatProductName(matchedSystem), matchedSystem.serial]
-              .filter(Boolean)
-              .join(' · ')}
             leading={<Icon name="snow" size={20} color="primary" />}
             onPress={() => navigation.navigate('System', { systemId: matchedSystem.id })}
-          />
+          >
+            <SystemDetails values={[formatProductName(matchedSystem), matchedSystem.serial]} />
+          </ListRow>
         </View>
       )}
     </>

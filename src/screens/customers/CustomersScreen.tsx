@@ -44,6 +44,11 @@ export function CustomersScreen() {
       message={t('customers.empty.message')}
     >
       <Button label={t('customers.empty.action')} icon="add" onPress={addCustomer.run} />
+      <Button
+        label={t('customers.empty.import')}
+        variant="text"
+        onPress={() => navigation.navigate('SpreadsheetImport', { kind: 'customers' })}
+      />
     </EmptyState>
   );
 

@@ -16,6 +16,8 @@ interface SearchSheetProps<Item> {
   onClose(): void;
   query: PagedQueryState<Item>;
   renderRow(item: Item): ReactElement;
+  /** Shown above the rows if there is no search. */
+  header?: ReactElement;
   /** Shown if the list is empty without a search. */
   emptyState: ReactElement;
 }
@@ -34,6 +36,7 @@ export function SearchSheet<Item extends { id: string }>(props: SearchSheetProps
       <PagedList
         query={props.query}
         renderRow={props.renderRow}
+        header={searchText === '' ? props.header : undefined}
         emptyState={searchText === '' ? props.emptyState : <NoMatchesState />}
       />
     </Sheet>

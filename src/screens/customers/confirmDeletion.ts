@@ -1,6 +1,6 @@
+import { showDeleteConfirm } from '@/components/useDeleteMenuItem';
 import type { DeletionCounts } from '@/database/deletionCounts';
 import type { Translate } from '@/i18n';
-import { showConfirm } from '@/stores/dialogStore';
 
 const RECORD_KINDS = ['systems', 'plans', 'jobs', 'quotes', 'files'] as const;
 
@@ -18,12 +18,6 @@ export function confirmDeletion(
     counts.fgasRecords && t('customers.deletion.retention', { count: counts.fgasRecords }),
     t('customers.deletion.isPermanent'),
   ];
-  return showConfirm({
-    title: t('customers.deletion.title', { name }),
-    message: paragraphs.filter(Boolean).join('\n\n'),
-    icon: 'trash',
-    tone: 'danger',
-    confirmLabel: t('common.delete'),
-    isDestructive: true,
-  });
+  const message = paragraphs.filter(Boolean).join('\n\n');
+  return showDeleteConfirm(t, t('customers.deletion.title', { name }), message);
 }

@@ -6,7 +6,6 @@ import { Button } from '@/components/Button';
 import { Columns } from '@/components/Columns';
 import { IconButton } from '@/components/IconButton';
 import { ListCard } from '@/components/ListCard';
-import { ListRow } from '@/components/ListRow';
 import { Stack } from '@/components/Stack';
 import { addJobPart, listJobPartLines } from '@/database/jobParts';
 import { listSystemParts } from '@/database/systemParts';
@@ -14,14 +13,13 @@ import type { Part } from '@/domain/part';
 import { useAction } from '@/hooks/useAction';
 import { useDatabaseQuery } from '@/hooks/useDatabaseQuery';
 import { useServiceContext } from '@/hooks/useServiceContext';
-import { useFormats } from '@/stores/profileStore';
 
 import { JobPartLines } from './JobPartLines';
+import { LinkedPartRow } from './LinkedPartRow';
 import { PartPicker } from './PartPicker';
 
 export function JobPartsStep({ jobId, systemId }: { jobId: string; systemId: string }) {
   const { t } = useTranslation();
-  const { formatQuantity } = useFormats();
   const navigation = useNavigation();
   const { database } = useServiceContext();
   const [isPickerOpen, setIsPickerOpen] = useState(false);
@@ -59,12 +57,9 @@ export function JobPartsStep({ jobId, systemId }: { jobId: string; systemId: str
       {suggestedParts.length > 0 && (
         <ListCard title={t('parts.picker.linked')}>
           {suggestedParts.map((part) => (
-            <ListRow
+            <LinkedPartRow
               key={part.id}
-              title={part.name}
-              subtitle={[part.code, t('parts.stockQty', { qty: formatQuantity(part.qty) })]
-                .filter(Boolean)
-                .join(' · ')}
+              part={part}
               trailing={
                 <IconButton
                   icon="add"

@@ -1,22 +1,17 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 
 import { EmptyState } from '@/components/EmptyState';
 import { ListCard } from '@/components/ListCard';
-import { NoMatchesState } from '@/components/NoMatchesState';
-import { PagedList } from '@/components/PagedList';
-import { SearchField } from '@/components/SearchField';
 import { SectionTitle } from '@/components/SectionTitle';
-import { Sheet } from '@/components/Sheet';
 import { Stack } from '@/components/Stack';
 import { listParts } from '@/database/parts';
 import { listSystemParts } from '@/database/systemParts';
 import type { Part } from '@/domain/part';
 import { useDatabaseQuery } from '@/hooks/useDatabaseQuery';
 import { usePagedQuery } from '@/hooks/usePagedQuery';
-import { spacing } from '@/theme';
 
+import { SearchSheet } from '../customers/SearchSheet';
 import { PartRow } from './PartRow';
 
 interface PartPickerProps {
@@ -37,14 +32,15 @@ export function PartPicker({ onSelect, onClose, systemId }: PartPickerProps) {
     ['partPickerLinks', systemId],
     async (session) => (systemId ? listSystemParts(session, systemId) : []),
   );
-  const renderRow = (part: Part) => (
-    <PartRow key={part.id} part={part} onPress={() => onSelect(part)} />
-  );
 
   const linkedSection = (
     <Stack gap="md">
       <SectionTitle title={t('parts.picker.linked')} />
-      <ListCard>{linkedParts.map(renderRow)}</ListCard>
+      <ListCard>
+        {linkedParts.map((part) => (
+          <PartRow key={part.id} part={part} onPress={() => onSelect(part)} />
+        ))}
+      </ListCard>
       <SectionTitle title={t('parts.picker.all')} />
     </Stack>
   );
@@ -57,20 +53,16 @@ export function PartPicker({ onSelect, onClose, systemId }: PartPickerProps) {
   );
 
   return (
-    <Sheet title={t('parts.picker.title')} onClose={onClose} isFullHeight>
-      <View style={styles.search}>
-        <SearchField placeholder={t('parts.search')} value={query} onChangeText={setQuery} />
-      </View>
-      <PagedList
-        query={parts}
-        renderRow={renderRow}
-        header={query === '' && linkedParts.length > 0 ? linkedSection : undefined}
-        emptyState={query === '' ? noPartsState : <NoMatchesState />}
-      />
-    </Sheet>
+    <SearchSheet
+      title={t('parts.picker.title')}
+      placeholder={t('parts.search')}
+      searchText={query}
+      onChangeSearchText={setQuery}
+      onClose={onClose}
+      query={parts}
+      renderRow={(part) => <PartRow part={part} onPress={() => onSelect(part)} />}
+      header={linkedParts.length > 0 ? linkedSection : undefined}
+      emptyState={noPartsState}
+    />
   );
 }
-
-const styles = StyleSheet.create({
-  search: { paddingHorizontal: spacing.lg },
-});

@@ -120,7 +120,7 @@ test('a corrected count appears as a movement', async () => {
 
 test('a part is deleted after a confirmation', async () => {
   await openParts();
-  await choosePartAction('Filter drier', 'Delete');
+  await choosePartAction('Filter drier', 'Delete part');
   await pressButton('Delete');
   expect(await screen.findByRole('radio', { name: 'All 1' })).toBeOnTheScreen();
 });

@@ -21,8 +21,8 @@ import { useFormats } from '@/stores/profileStore';
 import { sizes } from '@/theme';
 
 import { FloatingScanButton } from './FloatingScanButton';
-import { PartRow } from './PartRow';
 import { NoLowStockState } from './NoLowStockState';
+import { PartRow } from './PartRow';
 
 export function PartsScreen() {
   const { t } = useTranslation();
@@ -112,12 +112,14 @@ export function PartsScreen() {
         <IconButton icon="add" label={t('parts.add')} variant="header" onPress={openEditor} />
       }
       headerContent={
-        <SearchField
-          placeholder={t('parts.search')}
-          value={query}
-          onChangeText={setQuery}
-          isOnHeader
-        />
+        (counts?.all !== 0 || query !== '') && (
+          <SearchField
+            placeholder={t('parts.search')}
+            value={query}
+            onChangeText={setQuery}
+            isOnHeader
+          />
+        )
       }
     >
       <PagedList

@@ -3,12 +3,10 @@ import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/Button';
 import { addStock, correctStock } from '@/database/stockMovements';
-import { isNegativeQty, type Part, QTY_FRACTION_DIGITS } from '@/domain/part';
+import { isNegativeQty, MINIMUM_POSITIVE_QTY, type Part } from '@/domain/part';
 import { useServiceContext } from '@/hooks/useServiceContext';
 
 import { QtySheet } from './QtySheet';
-
-const SMALLEST_QTY = 1 / 10 ** QTY_FRACTION_DIGITS;
 
 export function StockButtons({ part }: { part: Part }) {
   const { t } = useTranslation();
@@ -28,7 +26,7 @@ export function StockButtons({ part }: { part: Part }) {
           title={t('parts.addStock.title')}
           label={t('parts.addStock.label')}
           initialQty="1"
-          minimum={SMALLEST_QTY}
+          minimum={MINIMUM_POSITIVE_QTY}
           onSave={(qty) => database.runTransaction((session) => addStock(session, part.id, qty))}
           onClose={closeSheet}
         />

@@ -9,9 +9,9 @@ import { useAction } from '@/hooks/useAction';
 import { useDatabaseQuery } from '@/hooks/useDatabaseQuery';
 import { useServiceContext } from '@/hooks/useServiceContext';
 
+import { LinkedPartRow } from './LinkedPartRow';
 import { LinksCard } from './LinksCard';
 import { PartPicker } from './PartPicker';
-import { PartRow } from './PartRow';
 
 export function SystemPartsCard({ systemId }: { systemId: string }) {
   const { t } = useTranslation();
@@ -41,7 +41,10 @@ export function SystemPartsCard({ systemId }: { systemId: string }) {
         query={query}
         getName={(part) => part.name}
         renderRow={(part) => (
-          <PartRow part={part} onPress={() => navigation.navigate('Part', { partId: part.id })} />
+          <LinkedPartRow
+            part={part}
+            onPress={() => navigation.navigate('Part', { partId: part.id })}
+          />
         )}
         onLink={() => setIsPickerOpen(true)}
         onUnlink={unlinkPart.run}

@@ -2,6 +2,7 @@ import { screen } from '@testing-library/react-native';
 
 import { updateProfile } from '@/database/profile';
 import { findQuote } from '@/database/quotes';
+import { deleteCustomer } from '@/services/deleteCustomer';
 
 import { extractText } from '../../../test/documentBuilders';
 import { addClosedJob } from '../../../test/jobBuilders';
@@ -176,6 +177,41 @@ test('an accepted quote starts a job with its parts', async () => {
   await pressButton(/Repair/);
   await openTab(/Parts/);
   await expectText('Filter drier');
+});
+
+test('an accepted quote for a customer without a system offers to add one', async () => {
+  await openQuote({ status: 'accepted' });
+  await pressButton('Start job');
+  await expectText('Add the system first');
+  await pressButton('Add system');
+  await expectText('New system');
+});
+
+test('an accepted quote can add the system that it installs', async () => {
+  await addSystem(context, { customerId });
+  await openQuote({ status: 'accepted' });
+  await pressButton('Start job');
+  await pressButton('Add system');
+  await expectText('New system');
+});
+
+test('a first quote offers to add the first customer', async () => {
+  await deleteCustomer(context, customerId);
+  await renderApp(context);
+  await openQuoteList();
+  await pressButton('New quote');
+  await pressButton('Add your first customer');
+  await expectText('New customer');
+});
+
+test('deleting a quote asks first and returns to the list', async () => {
+  const quoteId = await openQuote({});
+  await pressButton('More actions');
+  await pressButton(/Delete quote/);
+  await expectText(/Its number will not be used again/);
+  await pressButton('Delete');
+  await expectText('No quotes yet');
+  expect(await findQuote(context.database, quoteId)).toBeNull();
 });
 
 test('a job’s fault notes start a quote', async () => {

@@ -52,7 +52,7 @@ export function QuoteJobButton({ details, editor }: QuoteJobButtonProps) {
     const isConfirmed = await showConfirm({
       title: t('quotes.noSystem.title'),
       message: t('quotes.noSystem.message'),
-      confirmLabel: t('quotes.noSystem.confirm'),
+      confirmLabel: t('systems.add'),
       icon: 'snow',
     });
     if (isConfirmed) navigation.navigate('SystemEditor', { customerId });

@@ -1,16 +1,14 @@
 import { StackActions, useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { Keyboard } from 'react-native';
 
-import { IconButton } from '@/components/IconButton';
+import { MenuButton } from '@/components/MenuButton';
 import { showToast } from '@/components/ToastHost';
+import { showDeleteConfirm, useDeleteMenuItem } from '@/components/useDeleteMenuItem';
 import { deleteQuote } from '@/database/quotes';
 import type { Quote } from '@/domain/quote';
-import { useAction } from '@/hooks/useAction';
 import { useRequirePro } from '@/hooks/useRequirePro';
 import { useServiceContext } from '@/hooks/useServiceContext';
 import { duplicateQuote } from '@/services/editQuote';
-import { showChoice, showConfirm } from '@/stores/dialogStore';
 
 import type { QuoteEditorState } from './useQuoteEditor';
 
@@ -36,41 +34,29 @@ export function QuoteMenuButton({ quote, editor, onShare }: QuoteMenuButtonProps
     showToast(t('quotes.menu.duplicated'));
   }
 
-  async function confirmAndDelete() {
-    const isConfirmed = await showConfirm({
-      title: t('quotes.menu.deleteTitle', { number: quote.number }),
-      message: t('quotes.menu.deleteMessage'),
-      confirmLabel: t('common.delete'),
-      isDestructive: true,
-    });
-    if (!isConfirmed) return;
-    await deleteQuote(context.database, quote.id);
-    editor?.allowLeaving();
-    navigation.goBack();
-    showToast(t('quotes.menu.deleted'));
-  }
-
-  const openMenu = useAction(async () => {
-    Keyboard.dismiss();
-    const choice = await showChoice<'share' | 'duplicate' | 'delete'>({
-      title: t('quotes.numberedTitle', { number: quote.number }),
-      choices: [
-        { value: 'share', label: t('quotes.share'), icon: 'share-outline' },
-        { value: 'duplicate', label: t('quotes.menu.duplicate'), icon: 'duplicate' },
-        { value: 'delete', label: t('quotes.menu.delete'), icon: 'trash', isDestructive: true },
-      ],
-    });
-    if (choice === 'share') onShare();
-    if (choice === 'duplicate') await openDuplicate();
-    if (choice === 'delete') await confirmAndDelete();
+  const deleteItem = useDeleteMenuItem({
+    label: t('quotes.menu.delete'),
+    requestConfirmation: () =>
+      showDeleteConfirm(
+        t,
+        t('quotes.menu.deleteTitle', { number: quote.number }),
+        t('quotes.menu.deleteMessage'),
+      ),
+    async deleteRecord() {
+      await deleteQuote(context.database, quote.id);
+      editor?.allowLeaving();
+    },
+    successMessage: t('quotes.menu.deleted'),
   });
 
   return (
-    <IconButton
-      icon="ellipsis-horizontal"
-      label={t('common.moreActions')}
-      variant="header"
-      onPress={openMenu.run}
+    <MenuButton
+      title={t('quotes.numberedTitle', { number: quote.number })}
+      items={[
+        { label: t('quotes.share'), icon: 'share-outline', onSelect: onShare },
+        { label: t('quotes.menu.duplicate'), icon: 'duplicate', onSelect: openDuplicate },
+        deleteItem,
+      ]}
     />
   );
 }

@@ -46,6 +46,7 @@ async function sendFrames(barcode, frameCount = 1, intervalMs = 1500) {
 }
 
 function denyCamera() {
+  jest.spyOn(context.device.cameraPermission, 'request').mockResolvedValue('denied');
   return jest.spyOn(context.device.cameraPermission, 'getStatus').mockResolvedValue('denied');
 }
 
@@ -168,12 +169,18 @@ describe('camera permission', () => {
   test('acceptance check 12: a denial shows the reason and Open Settings', async () => {
     const openAppSettings = jest.spyOn(context.device.shell, 'openAppSettings');
     denyCamera().mockResolvedValue('undetermined');
-    jest.spyOn(context.device.cameraPermission, 'request').mockResolvedValue('denied');
     await openScanner();
     expect(await screen.findByText(/needs the camera to read barcodes/)).toBeOnTheScreen();
     expect(screen.queryByTestId('barcode-camera')).toBeNull();
     await pressButton('Open Settings');
     expect(openAppSettings).toHaveBeenCalledTimes(1);
+  });
+
+  test('a denial that the system can ask about again is asked again', async () => {
+    denyCamera();
+    jest.spyOn(context.device.cameraPermission, 'request').mockResolvedValue('granted');
+    await openScanner();
+    expect(await screen.findByTestId('barcode-camera')).toBeOnTheScreen();
   });
 
   test('the camera starts on return from Settings', async () => {

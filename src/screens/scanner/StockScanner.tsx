@@ -32,9 +32,8 @@ export function StockScanner({
   const { query, commitTally } = useStockIn(isStockIn);
 
   async function handlePart({ id: partId }: Part) {
-    if (isStockIn)
-      await database.runTransaction((session) => incrementStockInLine(session, partId));
-    else navigation.navigate('Part', { partId });
+    if (!isStockIn) return navigation.navigate('Part', { partId });
+    await database.runTransaction((session) => incrementStockInLine(session, partId));
   }
 
   return (

@@ -4,9 +4,10 @@ import type { CameraPermission, PermissionStatus } from '@/device/media';
 import { useOnForeground } from '@/hooks/useOnForeground';
 import { useServiceContext } from '@/hooks/useServiceContext';
 
-async function requestIfUndetermined(permission: CameraPermission): Promise<PermissionStatus> {
+/** Android also reports `denied` after a dismissed prompt, and a request then prompts again. */
+async function requestUnlessGranted(permission: CameraPermission): Promise<PermissionStatus> {
   const status = await permission.getStatus();
-  return status === 'undetermined' ? permission.request() : status;
+  return status === 'granted' ? status : permission.request();
 }
 
 /** Asks on mount, and checks again on return from Settings. `null` until the first answer. */
@@ -14,7 +15,7 @@ export function useCameraPermission(): boolean | null {
   const { cameraPermission } = useServiceContext().device;
   const [status, setStatus] = useState<PermissionStatus | null>(null);
   useEffect(() => {
-    requestIfUndetermined(cameraPermission).then(setStatus, () => setStatus('denied'));
+    requestUnlessGranted(cameraPermission).then(setStatus, () => setStatus('denied'));
   }, [cameraPermission]);
   useOnForeground(() => {
     cameraPermission.getStatus().then(setStatus, () => setStatus('denied'));

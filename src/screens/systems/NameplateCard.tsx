@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { AppText } from '@/components/AppText';
 import { Badge } from '@/components/Badge';
@@ -17,6 +17,9 @@ import { CopySerialButton } from './CopySerialButton';
 import { NameplateTile } from './NameplateTile';
 import { WarrantyBadge } from './WarrantyBadge';
 
+/** On a narrower screen the warranty badge goes under the photo. */
+const MINIMUM_INLINE_BADGE_WIDTH = 375;
+
 export function NameplateCard({ system }: { system: System }) {
   const { id: systemId, serial, nameplatePath, warrantyUntil } = system;
   const { t } = useTranslation();
@@ -27,6 +30,9 @@ export function NameplateCard({ system }: { system: System }) {
     if (path) await saveNameplate(context, systemId, path);
   });
   const flags = SYSTEM_FLAGS.filter((flag) => system[flag]);
+  const { width, fontScale } = useWindowDimensions();
+  const isNarrow = width < MINIMUM_INLINE_BADGE_WIDTH * fontScale;
+  const warrantyBadge = warrantyUntil !== null && <WarrantyBadge warrantyUntil={warrantyUntil} />;
 
   return (
     <Card>
@@ -37,11 +43,11 @@ export function NameplateCard({ system }: { system: System }) {
           onAdd={addNameplate.run}
         />
         <Stack grow gap="xs">
+          <AppText variant="cardTitle" role="heading">
+            {formatProductName(system) || t('systems.nameplate.title')}
+          </AppText>
           <Row gap="xs">
             <Stack grow>
-              <AppText variant="cardTitle" role="heading">
-                {formatProductName(system) || t('systems.nameplate.title')}
-              </AppText>
               <AppText variant="caption" color="textSecondary">
                 {serial ? t('systems.serialValue', { serial }) : t('systems.noSerial')}
               </AppText>
@@ -52,15 +58,12 @@ export function NameplateCard({ system }: { system: System }) {
               </View>
             )}
           </Row>
-          {warrantyUntil !== null && (
-            <Row>
-              <WarrantyBadge warrantyUntil={warrantyUntil} />
-            </Row>
-          )}
+          {!isNarrow && warrantyBadge && <Row>{warrantyBadge}</Row>}
         </Stack>
       </Row>
-      {flags.length > 0 && (
+      {(flags.length > 0 || (isNarrow && warrantyBadge)) && (
         <Row gap="sm" wrap>
+          {isNarrow && warrantyBadge}
           {flags.map((flag) => (
             <Badge key={flag} label={t(`systems.fields.${flag}`)} icon="checkmark" />
           ))}
@@ -71,6 +74,6 @@ export function NameplateCard({ system }: { system: System }) {
 }
 
 const styles = StyleSheet.create({
-  // Aligns the icon, not its touch target, with the card's padding.
-  copyButton: { marginRight: -spacing.md, marginVertical: -spacing.xs },
+  // Aligns the icon, not its touch target, with the card's padding and the text.
+  copyButton: { marginRight: -spacing.md, marginVertical: -spacing.lg },
 });

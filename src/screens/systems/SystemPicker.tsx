@@ -1,6 +1,8 @@
+import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { Button } from '@/components/Button';
 import { EmptyState } from '@/components/EmptyState';
 import { searchSystems } from '@/database/customerSearch';
 import type { System } from '@/domain/system';
@@ -10,7 +12,7 @@ import { SearchSheet } from '../customers/SearchSheet';
 import { SystemRow } from './SystemRow';
 
 interface SystemPickerProps {
-  /** Omit it to list the systems of every customer. */
+  /** Omit it to list the systems of every customer. With it, the picker can also add a system. */
   customerId?: string;
   /** The parent unmounts the picker after either callback. */
   onSelect(system: System): void;
@@ -19,10 +21,23 @@ interface SystemPickerProps {
 
 export function SystemPicker({ customerId, onSelect, onClose }: SystemPickerProps) {
   const { t } = useTranslation();
+  const navigation = useNavigation();
   const [searchText, setSearchText] = useState('');
   const query = usePagedQuery(['systemSearch', customerId, searchText], (session, page) =>
     searchSystems(session, { query: searchText, customerId }, page),
   );
+  const addButton = customerId ? (
+    <Button
+      label={t('systems.add')}
+      icon="add"
+      variant="secondary"
+      onPress={() => {
+        onClose();
+        navigation.navigate('SystemEditor', { customerId });
+      }}
+    />
+  ) : undefined;
+
   return (
     <SearchSheet
       title={t('systems.pickerTitle')}
@@ -31,6 +46,7 @@ export function SystemPicker({ customerId, onSelect, onClose }: SystemPickerProp
       onChangeSearchText={setSearchText}
       onClose={onClose}
       query={query}
+      header={addButton}
       renderRow={(system) => (
         <SystemRow
           system={system}
@@ -42,7 +58,7 @@ export function SystemPicker({ customerId, onSelect, onClose }: SystemPickerProp
         <EmptyState
           icon="snow"
           title={t('systems.empty.title')}
-          message={t('systems.empty.pickerMessage')}
+          message={t(customerId ? 'systems.empty.message' : 'systems.empty.pickerMessage')}
         />
       }
     />

@@ -1,7 +1,8 @@
-import { AppText } from '@/components/AppText';
 import { ListRow } from '@/components/ListRow';
 import type { System } from '@/domain/system';
 import { useFormats } from '@/stores/profileStore';
+
+import { SystemDetails } from './SystemDetails';
 
 interface SystemRowProps {
   system: System;
@@ -13,14 +14,9 @@ interface SystemRowProps {
 export function SystemRow({ system, customerName, onPress }: SystemRowProps) {
   const { mass } = useFormats();
   const charge = system.chargeKg === null ? '' : mass.format(system.chargeKg);
-  const details = [system.refrigerantCode, charge, system.serial].filter(Boolean).join(' · ');
   return (
     <ListRow title={system.label} subtitle={customerName} icon="snow" onPress={onPress}>
-      {details !== '' && (
-        <AppText variant="caption" color="textSecondary">
-          {details}
-        </AppText>
-      )}
+      <SystemDetails values={[system.refrigerantCode, charge, system.serial]} />
     </ListRow>
   );
 }

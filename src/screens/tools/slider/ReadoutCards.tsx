@@ -42,11 +42,11 @@ export function ReadoutCards({ onPress }: { onPress(name: ReadoutName): void }) 
       >
         <Card style={styles.card}>
           <AppText variant="label" color={LABEL_COLORS[name]}>
-            {isUnitInline(unit) ? label : `${label} · ${unit}`}
+            {label}
           </AppText>
           <Reading value={value} unit={isUnitInline(unit) ? unit : ''} isLarge={isLarge} />
           <AppText variant="caption" color={value === null ? 'warning' : 'textSecondary'}>
-            {caption}
+            {isUnitInline(unit) ? caption : `${unit}\n${caption}`}
           </AppText>
         </Card>
       </Touchable>

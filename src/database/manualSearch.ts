@@ -8,8 +8,8 @@ import type { Page } from './records';
  * recently added ones. A search within one manual ranks every match.
  */
 const MAXIMUM_RANKED_PAGE_COUNTS = { code: 4000, wholeWords: 1000, partialWords: 400 };
-/** A fault code such as `e04`. It can be common, and still has one page that explains it. */
-const CODE_PATTERN = /^[a-z]{1,3}\d+[a-z]?$/;
+/** A fault code such as `e04`, unlike a refrigerant, can be common and still have one best page. */
+const CODE_PATTERN = /^(?!r\d\d)[a-z]{1,3}\d+[a-z]?$/;
 
 export interface PageSearch {
   query: string;

@@ -84,13 +84,13 @@ export function ImportPreviewCards({ preview: { changes, errors } }: { preview: 
       )}
       {samples.length > 0 && (
         <ListCard title={t('spreadsheets.preview.samples')}>
-          {samples.map(({ kind, title, details }, index) => (
+          {samples.map(({ kind, title, listDetails }, index) => (
             <ListRow
               key={index}
               icon={RECORD_ICONS[kind]}
               tone="neutral"
               title={title}
-              subtitle={details.filter(Boolean).join(' · ')}
+              subtitle={listDetails().filter(Boolean).join(' · ')}
             />
           ))}
         </ListCard>

@@ -144,17 +144,20 @@ export async function createCustomerImportPlan(
           kind: 'customers',
           status: getChangeStatus(customer),
           title: customer.fields.name,
-          details: [customer.fields.address],
+          listDetails: () => [customer.fields.address],
         },
         ...customer.systems.map((system): PlannedChange => {
           const { label, refrigerantCode, chargeKg, warrantyUntil } = system.fields;
-          const charge = chargeKg === null ? '' : formats.mass.format(chargeKg);
-          const details = [
-            refrigerantCode,
-            charge,
-            warrantyUntil ? formats.formatDate(warrantyUntil) : '',
-          ];
-          return { kind: 'systems', status: getChangeStatus(system), title: label, details };
+          return {
+            kind: 'systems',
+            status: getChangeStatus(system),
+            title: label,
+            listDetails: () => [
+              refrigerantCode,
+              chargeKg === null ? '' : formats.mass.format(chargeKg),
+              warrantyUntil ? formats.formatDate(warrantyUntil) : '',
+            ],
+          };
         }),
       ]),
     async write(writeSession, onProgress) {

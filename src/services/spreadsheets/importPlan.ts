@@ -12,7 +12,8 @@ export interface PlannedChange {
   kind: RecordKind;
   status: ChangeStatus;
   title: string;
-  details: string[];
+  /** Deferred, because formatting is slow and the preview shows only the first records. */
+  listDetails(): string[];
 }
 
 /** Collects the rows in memory, so that the preview and the commit share one logic. */

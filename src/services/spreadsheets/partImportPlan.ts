@@ -89,12 +89,14 @@ export async function createPartImportPlan(
     listChanges: () =>
       Array.from(plannedParts.values(), (part) => {
         const { name, code, unitPrice, currency } = part.fields;
-        const price = unitPrice === null ? '' : formats.formatMoney(unitPrice, currency);
         return {
           kind: 'parts',
           status: getChangeStatus(part),
           title: name,
-          details: [code, price],
+          listDetails: () => [
+            code,
+            unitPrice === null ? '' : formats.formatMoney(unitPrice, currency),
+          ],
         };
       }),
     write: (writeSession, onProgress) =>

@@ -16,8 +16,9 @@ const SYMBOL_CURRENCIES = new Map([
   ['US$', 'USD'],
 ]);
 
-function toCurrencyCode(text: string): string {
-  return SYMBOL_CURRENCIES.get(text.toUpperCase()) ?? text.toUpperCase();
+function findCurrencyCode(text: string): string | null {
+  const code = text.toUpperCase();
+  return SYMBOL_CURRENCIES.get(code) ?? (isCurrencyCode(code) ? code : null);
 }
 
 /** Returns a function that applies a row to a part's stored details. An empty cell erases nothing. */
@@ -36,24 +37,20 @@ export function createPartRowReader({ t, formats, profile }: PlanContext) {
 
   /** From the currency column, the price cell or the price's header, in that order. */
   function readCurrency(row: ImportRow, priceUnit: string) {
+    const columnText = row.readText('currency');
     const headerUnit = row
       .getHeaderText('unitPrice')
       .match(/[€£$]|\b[A-Z]{3}\b/g)
-      ?.find((word) => word.length === 1 || isCurrencyCode(word));
+      ?.find((word) => word.length === 1 || findCurrencyCode(word));
+    const text = columnText || priceUnit || headerUnit;
+    if (!text) return profile.currency;
+    const headerCode = headerUnit?.length === 3 ? headerUnit : null;
     // Several currencies use `$` or `kr`, so a code in the header decides which one it is.
-    const isUnitAmbiguous = !isCurrencyCode(toCurrencyCode(priceUnit));
-    const cellUnit = isUnitAmbiguous && isCurrencyCode(headerUnit ?? '') ? '' : priceUnit;
-    const text = (
-      row.readText('currency') ||
-      cellUnit ||
-      headerUnit ||
-      profile.currency
-    ).toUpperCase();
-    const code = toCurrencyCode(text);
-    if (isCurrencyCode(code)) return code;
-    if (defaultSymbol.includes(text)) return profile.currency;
+    const code = findCurrencyCode(text) ?? (columnText ? null : headerCode);
+    if (code) return code;
+    if (defaultSymbol.includes(text.toUpperCase())) return profile.currency;
     throw row.createError(
-      row.hasValue('currency') ? 'currency' : 'unitPrice',
+      columnText ? 'currency' : 'unitPrice',
       t('spreadsheets.rowError.unknownCurrency'),
     );
   }

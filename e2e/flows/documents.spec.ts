@@ -35,8 +35,9 @@ test('from Today to a shared report, with the browser offline', async ({ page, c
   await page.setContent(readFileSync(report.path, 'utf8'));
   await expect(page.getByRole('row', { name: 'Superheat 3.4 K', exact: true })).toBeVisible();
   await expect(page.getByRole('cell', { name: /^Next due \d/ })).toBeVisible();
-  await expect(page.getByRole('img', { name: 'Customer’s signature' })).not.toHaveJSProperty(
-    'naturalWidth',
-    0,
-  );
+  const signature = page.getByRole('img', { name: 'Customer’s signature' });
+  await expect(signature).not.toHaveJSProperty('naturalWidth', 0);
+  // An uncropped square pad would print no wider than it is tall.
+  const { width, height } = await signature.boundingBox();
+  expect(width).toBeGreaterThan(height);
 });

@@ -162,7 +162,7 @@ test('a whole-site visit', async ({ page }) => {
 test('a failed save', async ({ page }) => {
   await launchLocalizedApp(page);
   await pressText(page, 'Lobby split');
-  await getText(page, t('common.saved')).waitFor();
+  await getControl(page, 'status', t('common.saved')).waitFor();
   // The preview stores each commit in IndexedDB.
   await page.evaluate(() => {
     window.IDBObjectStore.prototype.put = () => {

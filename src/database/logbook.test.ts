@@ -1,6 +1,6 @@
 import { startJob } from '@/services/startJob';
 
-import { addClosedJob } from '../../test/jobBuilders';
+import { addClosedJob, MOVEMENT } from '../../test/jobBuilders';
 import { addSystem, createTestContext } from '../../test/testContext';
 import { saveJobDraft } from './jobs';
 import {
@@ -52,14 +52,7 @@ test('an open job is in neither the logbook nor the totals', async () => {
   const { context, database, systemId } = await createHistory([]);
   const jobId = await startJob(context, { systemId, kind: 'repair' });
   await saveJobDraft(database, jobId, { leakCheck: NO_LEAK });
-  await saveRefrigerantMovement(database, jobId, {
-    direction: 'added',
-    refrigerantCode: 'R-404A',
-    quantityKg: '1',
-    origin: 'virgin',
-    facility: '',
-    cylinderNumber: '',
-  });
+  await saveRefrigerantMovement(database, jobId, MOVEMENT);
   expect(await listLogbookEntries(database, systemId)).toEqual([]);
   expect(await getLogbookSummary(database, systemId)).toMatchObject({
     entryCount: 0,

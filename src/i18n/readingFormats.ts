@@ -5,6 +5,12 @@ import type { Measure } from './measureFormats';
 
 export type ReadingName = Exclude<keyof JobReadings, 'atmosphericBar'>;
 
+/** A superheat or subcooling that rounds to 0.0 in the user's unit is not negative. */
+export function isShownAsNegative({ temperatureDifference }: Formats, differenceK: number) {
+  const { fromMetric, fractionDigits } = temperatureDifference;
+  return Number(fromMetric(differenceK).toFixed(fractionDigits)) < 0;
+}
+
 /** The user's unit for each of a job's readings. */
 export function createReadingMeasures(
   formats: Formats,

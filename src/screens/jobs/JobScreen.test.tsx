@@ -86,7 +86,7 @@ test('a failed save is shown, and the next save includes its change', async () =
   await context.database.executeScript('DROP TRIGGER full_disk');
   await openTab('Sign');
   await fillField('Notes', 'Done');
-  expect(await screen.findByText('Saved')).toBeOnTheScreen();
+  expect(await screen.findByRole('status', { name: 'Saved' })).toBeOnTheScreen();
   expect(await findJob(context.database, jobId)).toMatchObject({
     notes: 'Done',
     readings: { lpBar: 2.6 },

@@ -90,7 +90,7 @@ export function NewJobScreen({ route, navigation }: ScreenProps<'NewJob'>) {
               <AppText color="textSecondary">{t('jobs.start.noCustomers')}</AppText>
             )}
             <Button
-              label={t('jobs.start.addCustomer')}
+              label={t('customers.add')}
               icon="person-add"
               variant="secondary"
               onPress={addCustomer.run}
@@ -109,7 +109,7 @@ export function NewJobScreen({ route, navigation }: ScreenProps<'NewJob'>) {
                 <AppText color="textSecondary">{t('jobs.start.noSystems')}</AppText>
               )}
               <Button
-                label={t('jobs.start.addSystem')}
+                label={t('systems.add')}
                 icon="add"
                 variant="secondary"
                 onPress={() => addSystem(customer.id)}

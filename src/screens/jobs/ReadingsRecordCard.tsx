@@ -7,11 +7,8 @@ import { LabeledValue } from '@/components/LabeledValue';
 import { Stack } from '@/components/Stack';
 import type { JobReadings } from '@/domain/job';
 import { hasAnyReading } from '@/domain/jobReadings';
-import { createReadingMeasures, type ReadingName } from '@/i18n/readingFormats';
+import { createReadingMeasures, isShownAsNegative, type ReadingName } from '@/i18n/readingFormats';
 import { useFormats } from '@/stores/profileStore';
-
-/** Anything above this is shown as 0.0. */
-const LARGEST_SHOWN_NEGATIVE = -0.05;
 
 export function ReadingsRecordCard({ readings }: { readings: JobReadings }) {
   const { t } = useTranslation();
@@ -23,8 +20,7 @@ export function ReadingsRecordCard({ readings }: { readings: JobReadings }) {
     const value = readings[name];
     if (value === null) return null;
     const isImplausible =
-      (name === 'superheatK' || name === 'subcoolingK') &&
-      formats.temperatureDifference.fromMetric(value) <= LARGEST_SHOWN_NEGATIVE;
+      (name === 'superheatK' || name === 'subcoolingK') && isShownAsNegative(formats, value);
     return (
       <Stack key={name}>
         <LabeledValue label={t(`jobs.readings.${name}`)} value={measures[name].format(value)} />

@@ -3,6 +3,7 @@ import type { JobSnapshot } from '@/domain/job';
 export function buildJobHeader({ system, customer }: Pick<JobSnapshot, 'system' | 'customer'>) {
   return {
     title: system.label,
-    subtitle: [customer.name, system.refrigerantCode].filter(Boolean).join(' · '),
+    // The refrigerant comes first, because a long customer name is truncated.
+    subtitle: [system.refrigerantCode, customer.name].filter(Boolean).join(' · '),
   };
 }

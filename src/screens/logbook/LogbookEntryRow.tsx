@@ -46,9 +46,7 @@ export function LogbookEntryRow({ entry }: { entry: LogbookEntry }) {
       details: describeMovementDetails(movement, t),
     })),
   ].filter((record) => record !== null);
-  const technician = [entry.technicianName, describeCertificate(entry, t)]
-    .filter(Boolean)
-    .join(' · ');
+  const technicianDetails = [entry.technicianName, describeCertificate(entry, t)].filter(Boolean);
 
   return (
     <Touchable
@@ -61,11 +59,13 @@ export function LogbookEntryRow({ entry }: { entry: LogbookEntry }) {
             <AppText variant="cardTitle">{formats.formatDate(entry.doneDate)}</AppText>
             <Badge label={t(`jobs.kind.${entry.kind}`)} />
           </Row>
-          {technician !== '' && (
-            <AppText variant="caption" color="textSecondary">
-              {technician}
-            </AppText>
-          )}
+          <Row wrap gap="sm" style={{ rowGap: 0 }}>
+            {technicianDetails.map((detail, index) => (
+              <AppText key={index} variant="caption" color="textSecondary">
+                {detail}
+              </AppText>
+            ))}
+          </Row>
         </Stack>
         <Icon name="chevron-forward" size={18} color="textSecondary" />
       </Row>

@@ -20,7 +20,7 @@ export function LogbookOverview({ summary }: { summary: LogbookSummary }) {
   return (
     <Stack gap="md">
       <Card>
-        <Columns minimumWidth={110}>
+        <Columns minimumWidth={120}>
           {listSummaryFacts(summary, t, formats).map((fact) => (
             <LabeledValue key={fact.label} {...fact} />
           ))}

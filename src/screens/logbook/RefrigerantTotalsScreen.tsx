@@ -37,7 +37,7 @@ export function RefrigerantTotalsScreen({ navigation }: ScreenProps<'Refrigerant
               message={t('logbook.totals.emptyMessage')}
             >
               <Button
-                label={t('logbook.totals.newJob')}
+                label={t('jobs.start.title')}
                 icon="add"
                 onPress={() => navigation.navigate('NewJob', {})}
               />

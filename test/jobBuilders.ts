@@ -61,6 +61,7 @@ export function addClosedJob({ database }, systemId, overrides = {}) {
         cylinderNumber: '',
         ...movement,
         jobId,
+        doneYear: Number(doneDate.slice(0, 4)),
       });
     }
     return jobId;

@@ -32,10 +32,11 @@ test('from Today to a shared report, with the browser offline', async ({ page, c
   const report = await receiveSharedFile(page, () => pressButton(page, 'Share report'));
 
   expect(report.name).toMatch(/^Service report \d{4}-\d{4} - Macelleria Conti - Cold room\.pdf/);
-  await page.setContent(readFileSync(report.path, 'utf8'));
-  await expect(page.getByRole('row', { name: 'Superheat 3.4 K', exact: true })).toBeVisible();
-  await expect(page.getByRole('cell', { name: /^Next due \d/ })).toBeVisible();
-  const signature = page.getByRole('img', { name: 'Customer’s signature' });
+  const reportPage = await context.newPage();
+  await reportPage.setContent(readFileSync(report.path, 'utf8'));
+  await expect(reportPage.getByRole('row', { name: 'Superheat 3.4 K', exact: true })).toBeVisible();
+  await expect(reportPage.getByRole('cell', { name: /^Next due \d/ })).toBeVisible();
+  const signature = reportPage.getByRole('img', { name: 'Customer’s signature' });
   await expect(signature).not.toHaveJSProperty('naturalWidth', 0);
   // An uncropped square pad would print no wider than it is tall.
   const { width, height } = await signature.boundingBox();

@@ -92,16 +92,14 @@ export async function listRecentReadings(
 
 /** The latest year first, and within a year the most used refrigerant. */
 export function listRefrigerantTotals(session: Session): Promise<RefrigerantTotal[]> {
-  // CROSS JOIN makes SQLite start from the movements, which are far fewer than the jobs.
   return session.queryRows(
-    `SELECT CAST(substr(done_date, 1, 4) AS INTEGER) AS year, refrigerant_code AS refrigerantCode,
+    `SELECT done_year AS year, refrigerant_code AS refrigerantCode,
        ${buildKilogramSum("direction = 'added'")} AS addedKg,
        ${buildKilogramSum("direction = 'added' AND origin = 'virgin'")} AS virginKg,
        ${buildKilogramSum("direction = 'added' AND origin = 'recycled'")} AS recycledKg,
        ${buildKilogramSum("direction = 'added' AND origin = 'reclaimed'")} AS reclaimedKg,
        ${buildKilogramSum("direction = 'recovered'")} AS recoveredKg
-     FROM refrigerant_movements CROSS JOIN jobs INDEXED BY done_dates_by_job ON jobs.id = job_id
-     WHERE done_date IS NOT NULL
+     FROM refrigerant_movements WHERE done_year IS NOT NULL
      GROUP BY year, refrigerant_code ORDER BY year DESC, addedKg DESC, refrigerant_code`,
   );
 }

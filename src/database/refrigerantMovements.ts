@@ -44,6 +44,18 @@ export async function deleteRefrigerantMovement(
   await deleteRecord(session, 'refrigerant_movements', id);
 }
 
+/** Call inside the transaction that closes the job. */
+export async function updateMovementYears(
+  session: Session,
+  jobId: string,
+  doneYear: number,
+): Promise<void> {
+  await session.runStatement('UPDATE refrigerant_movements SET done_year = ? WHERE job_id = ?', [
+    doneYear,
+    jobId,
+  ]);
+}
+
 export async function deleteAllRefrigerantMovements(
   session: Session,
   jobId: string,

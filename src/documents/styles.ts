@@ -87,7 +87,7 @@ section:not(.unbreakable) > h2::after { content: ''; display: block; height: 60p
 .missing-image { color: ${textSecondary}; font-size: 8.5pt; font-style: italic; }
 
 .statement { margin: 8pt 0; }
-.signature-box { height: 52pt; padding-bottom: 2pt; vertical-align: bottom; }
+.signature-box { height: 55pt; padding: 3pt 0 2pt; vertical-align: bottom; }
 .signature { display: block; max-width: 100%; max-height: 50pt; }
 .signature-line { padding-top: 4pt; border-top: 0.75pt solid ${text}; }
 </style>`,

@@ -1,3 +1,4 @@
+import { listRefrigerantTotals } from '@/database/logbook';
 import { updateCustomer } from '@/database/customers';
 import { addJobPart } from '@/database/jobParts';
 import { insertJobPhoto, listJobPhotos } from '@/database/jobPhotos';
@@ -11,7 +12,7 @@ import { EMPTY_CUSTOMER_FIELDS } from '@/domain/customer';
 import { MAXIMUM_JOB_PHOTO_COUNT } from '@/domain/job';
 import { EMPTY_SYSTEM_FIELDS } from '@/domain/system';
 
-import { addAnsweredJob, createLeakCheck } from '../../test/jobBuilders';
+import { addAnsweredJob, createLeakCheck, MOVEMENT } from '../../test/jobBuilders';
 import { addPart } from '../../test/partBuilders';
 import { addPlan } from '../../test/planningBuilders';
 import { addSystem, createTestContext, setCurrentTime } from '../../test/testContext';
@@ -173,4 +174,12 @@ test('cancelling deletes the job’s files and leaves its plan due', async () =>
   expect(await context.device.fileStore.listDirectory('files')).toEqual([]);
   expect((await findPlanBySystem(database, systemId)).nextDue).toBe(nextDue);
   expect(await startJob(context, { systemId, kind: 'service' })).not.toBe(jobId);
+});
+
+test('refrigerant counts in the year in which the work was done', async () => {
+  setCurrentTime('2028-01-02T09:00');
+  const jobId = await addAnsweredJob(context, systemId);
+  await saveRefrigerantMovement(database, jobId, MOVEMENT);
+  await closeJob(context, jobId, new Date('2027-12-31T16:00'));
+  expect(await listRefrigerantTotals(database)).toMatchObject([{ year: 2027, addedKg: 1 }]);
 });

@@ -4,7 +4,10 @@ import { consumeJobParts, listUsedParts } from '@/database/jobParts';
 import { deleteAllJobPhotos } from '@/database/jobPhotos';
 import { getJob, updateOpenJob } from '@/database/jobs';
 import { allocateDocumentNumber } from '@/database/numberSequences';
-import { deleteAllRefrigerantMovements } from '@/database/refrigerantMovements';
+import {
+  deleteAllRefrigerantMovements,
+  updateMovementYears,
+} from '@/database/refrigerantMovements';
 import { completeJobReminders } from '@/database/reminders';
 import { unlinkJobFromVisit } from '@/database/visits';
 import { toCalendarDate } from '@/domain/calendarDate';
@@ -59,6 +62,7 @@ export function closeJob(
     const recheckDue = (check && (await findRecheckWindow(session, check)))?.latestDate ?? null;
     const parts = await listUsedParts(session, jobId);
     await consumeJobParts(session, jobId);
+    await updateMovementYears(session, jobId, doneAt.getFullYear());
     await updateOpenJob(session, jobId, {
       ...finalizeDraft(job, system.refrigerantCode),
       ...(await captureJobSnapshot(session, system, { parts, nextDue, recheckDue })),

@@ -37,8 +37,6 @@ CREATE TABLE jobs (${RECORD_COLUMNS},
 CREATE INDEX jobs_by_system ON jobs (system_id, done_date, done_at);
 CREATE INDEX jobs_by_plan ON jobs (plan_id);
 CREATE INDEX jobs_by_done_date ON jobs (done_date) WHERE done_date IS NOT NULL;
--- Lets the refrigerant totals date each movement without reading the wide row of its job.
-CREATE INDEX done_dates_by_job ON jobs (id, done_date) WHERE done_date IS NOT NULL;
 CREATE INDEX open_jobs ON jobs (status, scheduled_for) WHERE status IN ('planned', 'inProgress');
 CREATE UNIQUE INDEX one_open_job_per_plan ON jobs (plan_id)
   WHERE status IN ('planned', 'inProgress');
@@ -63,7 +61,12 @@ CREATE TABLE refrigerant_movements (${RECORD_COLUMNS},
   quantity_kg TEXT NOT NULL,
   origin TEXT CHECK (origin IN ('virgin', 'recycled', 'reclaimed')),
   facility TEXT NOT NULL,
-  cylinder_number TEXT NOT NULL
+  cylinder_number TEXT NOT NULL,
+  -- Set when the job is closed, so that the yearly totals need no join.
+  done_year INTEGER
 ) STRICT;
 CREATE INDEX refrigerant_movements_by_job ON refrigerant_movements (job_id);
+CREATE INDEX refrigerant_movements_by_year
+  ON refrigerant_movements (done_year, refrigerant_code, direction, origin, quantity_kg)
+  WHERE done_year IS NOT NULL;
 `;

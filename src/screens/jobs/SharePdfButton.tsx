@@ -1,5 +1,3 @@
-import { useTranslation } from 'react-i18next';
-
 import { Button } from '@/components/Button';
 import { useIsPro } from '@/stores/profileStore';
 
@@ -9,15 +7,8 @@ interface SharePdfButtonProps {
   onPress(): void;
 }
 
-/** Shows the free tier that the PDF needs Pro before the paywall opens. */
-export function SharePdfButton({ label, ...buttonProps }: SharePdfButtonProps) {
-  const { t } = useTranslation();
+/** In the free tier, a lock shows that the button opens the paywall. */
+export function SharePdfButton(props: SharePdfButtonProps) {
   const isPro = useIsPro();
-  return (
-    <Button
-      {...buttonProps}
-      label={isPro ? label : `${label} · ${t('common.pro')}`}
-      icon={isPro ? 'share-outline' : 'lock-closed'}
-    />
-  );
+  return <Button {...props} icon={isPro ? 'share-outline' : 'lock-closed'} />;
 }

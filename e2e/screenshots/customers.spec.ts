@@ -1,5 +1,6 @@
 import {
   chooseFiles,
+  expect,
   fillField,
   getControl,
   getText,
@@ -130,6 +131,8 @@ test('system detail', async ({ page }) => {
 test('archive', async ({ page }) => {
   await openCustomer(page, 'Macelleria Conti', { deny: 'camera' });
   await pressText(page, t('archive.title'));
+  // One photo and the first pages of two PDFs.
+  await expect(page.locator('img:visible')).toHaveCount(3);
   await captureScreen(page, 'archive-list');
   await pressText(page, 'Ground floor');
   await captureScreen(page, 'archive-photo');

@@ -4,6 +4,7 @@ import { addClosedJob } from '../../test/jobBuilders';
 import { addPart } from '../../test/partBuilders';
 import { addCustomer, addSystem, createTestContext } from '../../test/testContext';
 import { addJobPart, consumeJobParts, listStockShortages, listUsedParts } from './jobParts';
+import { updateOpenJob } from './jobs';
 import { deletePart, getPart } from './parts';
 import { deleteRecord } from './records';
 import { listStockMovements } from './stockMovements';
@@ -73,4 +74,9 @@ test('deleting the customer keeps the stock and the movement, without the name',
 test('a closed job takes no more parts', async () => {
   const closedJobId = await addClosedJob(context, systemId);
   await expect(addJobPart(database, closedJobId, partId, '1')).rejects.toThrow('is not open');
+});
+
+test('a signed job takes no more parts', async () => {
+  await updateOpenJob(database, jobId, { signaturePath: 'files/signature.png' });
+  await expect(addJobPart(database, jobId, partId, '1')).rejects.toThrow('is signed');
 });

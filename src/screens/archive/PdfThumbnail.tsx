@@ -1,10 +1,10 @@
 import { useQuery } from '@tanstack/react-query';
+import { Image } from 'expo-image';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/AppText';
 import { Icon } from '@/components/Icon';
-import { Thumbnail } from '@/components/Thumbnail';
 import { useServiceContext } from '@/hooks/useServiceContext';
 import { renderPdfThumbnail } from '@/services/pdfThumbnail';
 import { createStyles, radius, spacing } from '@/theme';
@@ -21,7 +21,16 @@ export function PdfThumbnail({ path, size }: { path: string; size: number }) {
   return (
     <View style={[styles.tile, { width: size, height: size }]}>
       {imagePath ? (
-        <Thumbnail path={imagePath} size={size} />
+        <Image
+          source={{ uri: context.device.fileStore.getUri(imagePath) }}
+          recyclingKey={imagePath}
+          cachePolicy="memory"
+          // The letterhead and the title identify a document.
+          contentPosition="top"
+          accessibilityLabel=""
+          aria-hidden
+          style={StyleSheet.absoluteFill}
+        />
       ) : (
         <Icon name="document-text" size={26} color="primary" />
       )}

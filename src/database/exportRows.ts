@@ -1,6 +1,7 @@
 /** Whole tables, for spreadsheets. */
 import type { Customer } from '@/domain/customer';
 import type { Job } from '@/domain/job';
+import type { Part } from '@/domain/part';
 import type { System } from '@/domain/system';
 
 import type { Session } from './connection';
@@ -23,6 +24,16 @@ export async function listAllSystems(session: Session): Promise<System[]> {
     `SELECT ${SYSTEM_COLUMNS} FROM systems ORDER BY sort_key, rowid`,
   );
   return rows.map(parseSystemRow);
+}
+
+/** One JSON value crosses from native code much faster than a row for each part. */
+export async function listAllPartDetails(session: Session): Promise<Omit<Part, 'qty'>[]> {
+  const rows = await session.queryRows<{ json: string }>(
+    `SELECT json_group_array(json_object('id', id, 'code', code, 'barcode', barcode, 'name', name,
+       'unitPrice', unit_price, 'currency', currency, 'minQty', min_qty)) AS json
+     FROM parts`,
+  );
+  return rows.flatMap((row) => JSON.parse(row.json) as Omit<Part, 'qty'>[]);
 }
 
 /** Oldest first. */

@@ -1,5 +1,6 @@
 import type { Session } from '@/database/connection';
-import { listParts, upsertParts } from '@/database/parts';
+import { listAllPartDetails } from '@/database/exportRows';
+import { upsertParts } from '@/database/parts';
 import { recordStockMovements } from '@/database/stockMovements';
 import { normalizeBarcode } from '@/domain/barcode';
 import type { Part, PartDetails } from '@/domain/part';
@@ -30,14 +31,14 @@ export async function createPartImportPlan(
   const plannedParts = new Map<string, PlannedPart>();
   const partsByCode = new Map<string, Omit<Part, 'qty'>>();
   const partsByBarcode = new Map<string, Omit<Part, 'qty'>>();
-  const storedPartsByName = new Map<string, Part[]>();
+  const storedPartsByName = new Map<string, Omit<Part, 'qty'>[]>();
 
   function indexPart(part: Omit<Part, 'qty'>) {
     if (part.code) partsByCode.set(part.code.toLowerCase(), part);
     if (part.barcode) partsByBarcode.set(normalizeBarcode(part.barcode), part);
   }
 
-  for (const part of await listParts(session)) {
+  for (const part of await listAllPartDetails(session)) {
     indexPart(part);
     addToGroup(storedPartsByName, part.name.toLowerCase(), part);
   }

@@ -44,7 +44,10 @@ function findDelimiter(text: string, headerNames: HeaderNames): string | undefin
     return countMappedColumns(findHeader(data, headerNames));
   });
   const bestScore = Math.max(...scores);
-  return bestScore > 0 ? DELIMITERS[scores.indexOf(bestScore)] : undefined;
+  if (bestScore > 0) return DELIMITERS[scores.indexOf(bestScore)];
+  // An empty last line would lower the average cell count, on which the guess depends.
+  return parse(text, { preview: HEADER_SEARCH_ROW_COUNT, skipEmptyLines: true, fastMode: false })
+    .meta.delimiter;
 }
 
 export function readCsv(bytes: Uint8Array, headerNames: HeaderNames): Sheet {

@@ -5,7 +5,11 @@ import { unzipSync } from 'fflate';
 import { listAllSystems } from '@/database/exportRows';
 import { listParts } from '@/database/parts';
 
-import { buildWorkbook, importContent } from '../../../test/spreadsheetFixtures';
+import {
+  buildWorkbook,
+  importContent,
+  readImportSettings,
+} from '../../../test/spreadsheetFixtures';
 import { createTestContext } from '../../../test/testContext';
 
 const HEADER = ['Code', 'Name', 'Price'];
@@ -78,6 +82,11 @@ test('a workbook too large to inflate without a Worker is read', async () => {
   const workbook = buildWorkbook([HEADER, ...rows]);
   expect(unzipSync(workbook)['xl/worksheets/sheet1.xml'].length).toBeGreaterThan(512 * 1024);
   expect((await importContent(context, 'parts', workbook)).changes).toHaveLength(4000);
+});
+
+test('a two-column file without a header is split at its semicolons', async () => {
+  const { sheet } = await readImportSettings(context, 'parts', 'Fan;38,50\nCoil;27\n');
+  expect(sheet.rows[0]).toEqual(['Fan', '38,50']);
 });
 
 test.each([

@@ -77,7 +77,7 @@ test('a whole-site visit resumes after a restart and ends in one signed PDF', as
   }
 
   await launchApp(page);
-  await pressButton(page, 'Visit all 30 systems');
+  await pressButton(page, 'Visit 30 systems');
   await pressButton(page, 'Skip Cabinet 2');
   await pressText(page, 'No access');
   await pressButton(page, 'Next: Cabinet 1');
@@ -99,5 +99,5 @@ test('a whole-site visit resumes after a restart and ends in one signed PDF', as
   const html = readFileSync(report.path, 'utf8');
   for (const text of ['Cabinet 3', 'No access', 'Store manager']) expect(html).toContain(text);
   await pressButton(page, 'Back');
-  await expect(getControl(page, 'button', 'Visit all 28 systems')).toBeVisible();
+  await expect(getControl(page, 'button', 'Visit 28 systems')).toBeVisible();
 });

@@ -127,7 +127,7 @@ test('a new job and a planned recheck', async ({ page }) => {
 test('checklist templates', async ({ page }) => {
   await launchLocalizedApp(page);
   await openTab(page, t('common.tabs.More'));
-  await pressText(page, t('settings.more.checklists'));
+  await pressText(page, t('jobs.templates.title'));
   await captureScreen(page, 'jobs-20-templates');
   await pressText(page, t('jobs.builtInTemplates.refrigeration.name'));
   await captureScreen(page, 'jobs-21-template');

@@ -48,7 +48,7 @@ for (const data of ['demo', 'empty']) {
   test(`refrigerant totals with data=${data}`, async ({ page }) => {
     await launchLocalizedApp(page, { data });
     await openTab(page, t('common.tabs.More'));
-    await pressText(page, t('settings.more.refrigerantTotals'));
+    await pressText(page, t('logbook.totals.title'));
     await captureScreen(page, `logbook-totals-${data}`);
   });
 }

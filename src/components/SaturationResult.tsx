@@ -6,6 +6,7 @@ import { calculateSaturationTemperatureC, findSaturationTable } from '@/domain/s
 import { calculateSubcooling, calculateSuperheat } from '@/domain/superheat';
 import type { Translate } from '@/i18n';
 import type { Formats } from '@/i18n/formats';
+import { isShownAsNegative } from '@/i18n/readingFormats';
 import { useFormats } from '@/stores/profileStore';
 import { radius, spacing, type Tone, toneColors, useTheme } from '@/theme';
 
@@ -69,8 +70,7 @@ function buildContent(props: SaturationResultProps, t: Translate, formats: Forma
       : calculate({ refrigerantCode, absolutePressureBar, lineTemperatureC });
   if (!result) return { detail };
 
-  // A value that is shown as 0.0 gets no warning.
-  const isNegative = formats.temperatureDifference.fromMetric(result.differenceK) <= -0.05;
+  const isNegative = isShownAsNegative(formats, result.differenceK);
   return {
     detail,
     differenceK: result.differenceK,

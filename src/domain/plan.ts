@@ -5,7 +5,7 @@ import type { JobKind } from './job';
 export const PLAN_MODES = ['fgas', 'manual'] as const;
 export const MAXIMUM_INTERVAL_MONTHS = 60;
 /** How many days after today count as upcoming. */
-export const UPCOMING_DAY_COUNT = 7;
+const UPCOMING_DAY_COUNT = 7;
 
 export type PlanMode = (typeof PLAN_MODES)[number];
 

@@ -31,13 +31,10 @@ export interface MeasureFormats {
   altitude: Measure;
 }
 
-export const PRESSURE_FRACTION_DIGITS = { bar: 2, psi: 1, kPa: 0, MPa: 3 } as const;
+const PRESSURE_FRACTION_DIGITS = { bar: 2, psi: 1, kPa: 0, MPa: 3 } as const;
 export const TEMPERATURE_SYMBOLS = { C: '°C', F: '°F', K: 'K' } as const;
 
-export function getPressureSymbol(
-  unit: units.PressureUnit,
-  reference: units.PressureReference,
-): string {
+function getPressureSymbol(unit: units.PressureUnit, reference: units.PressureReference): string {
   if (unit === 'psi') return reference === 'gauge' ? 'psig' : 'psia';
   return `${unit}\u00a0${reference === 'gauge' ? 'g' : 'abs'}`;
 }

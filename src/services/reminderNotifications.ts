@@ -8,7 +8,7 @@ import { getTranslator } from '@/i18n';
 import type { ServiceContext } from './serviceContext';
 
 /** iOS holds at most 64 pending notifications. Later reminders follow at the next sync. */
-export const MAXIMUM_NOTIFICATION_COUNT = 60;
+const MAXIMUM_NOTIFICATION_COUNT = 60;
 
 let queueTail: Promise<unknown> = Promise.resolve();
 

@@ -38,19 +38,15 @@ export function MoreScreen() {
           title={t('settings.more.quotes')}
           onPress={() => navigate('Quotes', {})}
         />
-        <ListRow
-          icon="book"
-          title={t('settings.more.manuals')}
-          onPress={() => navigate('Library')}
-        />
+        <ListRow icon="book" title={t('library.title')} onPress={() => navigate('Library')} />
         <ListRow
           icon="checkbox"
-          title={t('settings.more.checklists')}
+          title={t('jobs.templates.title')}
           onPress={() => navigate('ChecklistTemplates')}
         />
         <ListRow
           icon="flask"
-          title={t('settings.more.refrigerantTotals')}
+          title={t('logbook.totals.title')}
           onPress={() => navigate('RefrigerantTotals')}
         />
       </ListCard>

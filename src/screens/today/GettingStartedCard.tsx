@@ -27,7 +27,7 @@ export function GettingStartedCard() {
       {businessName === '' && (
         <ListRow
           icon="briefcase"
-          title={t('today.start.business')}
+          title={t('settings.business.setUp')}
           subtitle={t('today.start.businessHint')}
           onPress={() => navigation.navigate('BusinessProfile')}
         />

@@ -15,7 +15,7 @@ import {
 } from './records';
 import { CANDIDATE_IDS, loadCandidateCondition, type SearchScope } from './searchIndex';
 
-export const PART_COLUMNS = buildSelectList('parts', [
+const PART_FIELDS = [
   'id',
   'code',
   'barcode',
@@ -24,7 +24,10 @@ export const PART_COLUMNS = buildSelectList('parts', [
   'currency',
   'qty',
   'minQty',
-] satisfies (keyof Part)[]);
+] satisfies (keyof Part)[];
+
+export const PART_COLUMNS = buildSelectList('parts', PART_FIELDS);
+const PART_JSON = `json_object(${PART_FIELDS.map((field) => `'${field}', ${field}`).join(', ')})`;
 
 const LIST_VIEWS = {
   byName: { condition: 'TRUE', order: 'sort_key, id' },
@@ -123,11 +126,15 @@ export async function listParts(
   const { condition, order } = LIST_VIEWS[view];
   const candidates = await loadCandidateCondition(session, query, SEARCH_SCOPE);
   const search = buildSearchCondition('search_text', query);
-  return session.queryRows(
-    `SELECT ${PART_COLUMNS} FROM parts WHERE ${condition} AND ${candidates.sql} AND ${search.sql}
-     ORDER BY ${order} LIMIT ? OFFSET ?`,
+  // An import or export lists every part, and one JSON value loads several times faster than rows.
+  const row = await queryFirstRow<{ partsJson: string }>(
+    session,
+    `SELECT json_group_array(${PART_JSON}) AS partsJson FROM (
+       SELECT ${PART_COLUMNS} FROM parts WHERE ${condition} AND ${candidates.sql} AND ${search.sql}
+       ORDER BY ${order} LIMIT ? OFFSET ?)`,
     [...candidates.parameters, ...search.parameters, limit, offset],
   );
+  return JSON.parse(row?.partsJson ?? '[]') as Part[];
 }
 
 export function countParts(session: Session): Promise<number> {

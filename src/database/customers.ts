@@ -4,7 +4,14 @@ import { buildSearchText, buildSortKey } from '@/domain/searchText';
 
 import type { Session } from './connection';
 import { getProfile } from './profile';
-import { buildSelectList, insertRecord, queryCount, queryFirstRow, updateRecord } from './records';
+import {
+  buildSelectList,
+  insertRecord,
+  insertRecords,
+  queryCount,
+  queryFirstRow,
+  updateRecord,
+} from './records';
 
 export const CUSTOMER_COLUMNS = buildSelectList('customers', [
   'id',
@@ -31,6 +38,14 @@ function addDerivedColumns(fields: CustomerFields) {
 /** Does not check the free tier's limit: the `createCustomer` service does. */
 export function insertCustomer(session: Session, fields: CustomerFields): Promise<string> {
   return insertRecord(session, 'customers', addDerivedColumns(fields));
+}
+
+export function insertCustomers(session: Session, customers: Customer[]): Promise<void> {
+  const records = customers.map((customer) => ({
+    ...addDerivedColumns(customer),
+    id: customer.id,
+  }));
+  return insertRecords(session, 'customers', records);
 }
 
 export function updateCustomer(

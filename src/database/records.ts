@@ -16,17 +16,17 @@ export type StoredRow<Entity> = {
   [Field in keyof Entity]: Entity[Field] extends boolean ? number : Entity[Field];
 };
 
-type FieldValues<Fields> = { [Field in keyof Fields]: SqlValue | boolean | undefined };
+type FieldValue = SqlValue | boolean | undefined;
+type FieldValues<Fields> = { [Field in keyof Fields]: FieldValue };
 
 function toColumnName(fieldName: string): string {
   return fieldName.replace(/[A-Z]/g, (letter) => `_${letter.toLowerCase()}`);
 }
 
-function splitFields<Fields extends FieldValues<Fields>>(fields: Fields) {
-  const entries = Object.entries<SqlValue | boolean | undefined>(fields);
+function splitFields(fields: Record<string, FieldValue>) {
   const columns: string[] = [];
   const values: SqlValue[] = [];
-  for (const [fieldName, value] of entries) {
+  for (const [fieldName, value] of Object.entries(fields)) {
     if (value === undefined) continue;
     columns.push(toColumnName(fieldName));
     values.push(typeof value === 'boolean' ? Number(value) : value);
@@ -37,10 +37,6 @@ function splitFields<Fields extends FieldValues<Fields>>(fields: Fields) {
 /** A select list such as `systems.customer_id AS customerId`. */
 export function buildSelectList(table: string, fieldNames: readonly string[]): string {
   return fieldNames.map((name) => `${table}.${toColumnName(name)} AS ${name}`).join(', ');
-}
-
-export function buildPlaceholders(count: number): string {
-  return Array<string>(count).fill('?').join(', ');
 }
 
 /** A condition that `column`, filled by `buildSearchText`, holds every term of `query`. */
@@ -69,6 +65,29 @@ export async function queryCount(
   return (await queryFirstRow<{ count: number }>(session, sql, parameters))?.count ?? 0;
 }
 
+/** Keeps a statement within SQLite's limit of 32,766 parameters. */
+const ROWS_PER_INSERT = 500;
+
+/** Inserts camel-case `records`, which must all define the same fields in the same order. */
+export async function insertRecords(
+  session: Session,
+  table: string,
+  records: (Record<string, FieldValue> & { id: string })[],
+): Promise<void> {
+  const now = new Date().toISOString();
+  const rows = records.map((record) => splitFields({ ...record, createdAt: now, updatedAt: now }));
+  const columns = rows[0]?.columns ?? [];
+  const rowPlaceholders = `(${columns.map(() => '?').join(', ')})`;
+  for (let offset = 0; offset < rows.length; offset += ROWS_PER_INSERT) {
+    const batch = rows.slice(offset, offset + ROWS_PER_INSERT);
+    await session.runStatement(
+      `INSERT INTO ${table} (${columns.join(', ')})
+       VALUES ${batch.map(() => rowPlaceholders).join(', ')}`,
+      batch.flatMap((row) => row.values),
+    );
+  }
+}
+
 /** Inserts camel-case `fields` with a new id and timestamps, and returns the id. */
 export async function insertRecord<Fields extends FieldValues<Fields>>(
   session: Session,
@@ -76,13 +95,7 @@ export async function insertRecord<Fields extends FieldValues<Fields>>(
   fields: Fields,
 ): Promise<string> {
   const id = session.createId();
-  const now = new Date().toISOString();
-  const { columns, values } = splitFields(fields);
-  await session.runStatement(
-    `INSERT INTO ${table} (id, created_at, updated_at, ${columns.join(', ')})
-     VALUES (${buildPlaceholders(columns.length + 3)})`,
-    [id, now, now, ...values],
-  );
+  await insertRecords(session, table, [{ ...fields, id }]);
   return id;
 }
 

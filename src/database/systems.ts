@@ -6,6 +6,7 @@ import type { Session } from './connection';
 import {
   buildSelectList,
   insertRecord,
+  insertRecords,
   queryCount,
   queryFirstRow,
   type StoredRow,
@@ -43,6 +44,14 @@ export function insertSystem(
   fields: SystemFields,
 ): Promise<string> {
   return insertRecord(session, 'systems', { ...addDerivedColumns(fields), customerId });
+}
+
+export function insertSystems(
+  session: Session,
+  systems: Omit<System, 'nameplatePath'>[],
+): Promise<void> {
+  const records = systems.map((system) => ({ ...addDerivedColumns(system), id: system.id }));
+  return insertRecords(session, 'systems', records);
 }
 
 export function updateSystem(session: Session, id: string, fields: SystemFields): Promise<void> {

@@ -1,7 +1,7 @@
 import type { ServiceContext } from './serviceContext';
 import type { NewFile } from './storedFiles';
 
-export const PHOTO_LONG_EDGE_PX = 2048;
+const PHOTO_LONG_EDGE_PX = 2048;
 
 /** For `saveFilesWithRecords`: an upright JPEG of the picked image, reduced but never enlarged. */
 export function createPhotoFile({ device }: ServiceContext, sourcePath: string): NewFile {

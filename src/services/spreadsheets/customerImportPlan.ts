@@ -1,7 +1,7 @@
 import type { Session } from '@/database/connection';
-import { assertCanAddCustomers, insertCustomer, updateCustomer } from '@/database/customers';
+import { assertCanAddCustomers, insertCustomers, updateCustomer } from '@/database/customers';
 import { listAllCustomers, listAllSystems } from '@/database/exportRows';
-import { insertSystem, updateSystem } from '@/database/systems';
+import { insertSystems, updateSystem } from '@/database/systems';
 import { type CustomerFields, EMPTY_CUSTOMER_FIELDS } from '@/domain/customer';
 import { buildSearchText } from '@/domain/searchText';
 import { ADDRESS_PART_COLUMNS, CUSTOMER_COLUMNS } from '@/domain/spreadsheets/columns';
@@ -61,12 +61,25 @@ function continuesCustomer(row: ImportRow, customerRow: ImportRow): boolean {
   );
 }
 
-async function writeCustomer(session: Session, customer: PlannedCustomer): Promise<void> {
-  const customerId = customer.stored ? customer.id : await insertCustomer(session, customer.fields);
-  if (getChangeStatus(customer) === 'updated')
-    await updateCustomer(session, customerId, customer.fields);
-  for (const system of customer.systems) {
-    if (!system.stored) await insertSystem(session, customerId, system.fields);
+async function writeCustomers(session: Session, customers: PlannedCustomer[]): Promise<void> {
+  const systems = customers.flatMap((customer) =>
+    customer.systems.map((system) => ({ ...system, customerId: customer.id })),
+  );
+  await insertCustomers(
+    session,
+    customers.filter(({ stored }) => !stored).map(({ id, fields }) => ({ ...fields, id })),
+  );
+  await insertSystems(
+    session,
+    systems
+      .filter(({ stored }) => !stored)
+      .map(({ id, customerId, fields }) => ({ ...fields, id, customerId })),
+  );
+  for (const customer of customers) {
+    if (getChangeStatus(customer) === 'updated')
+      await updateCustomer(session, customer.id, customer.fields);
+  }
+  for (const system of systems) {
     if (getChangeStatus(system) === 'updated')
       await updateSystem(session, system.id, system.fields);
   }
@@ -114,7 +127,7 @@ export async function createCustomerImportPlan(
     );
     if (isRepeatedRow && !stored) return;
     customer.unmatchedSystems = customer.unmatchedSystems.filter((system) => system !== stored);
-    customer.systems.push({ id: stored?.id ?? '', fields, stored });
+    customer.systems.push({ id: stored?.id ?? session.createId(), fields, stored });
   }
 
   return {
@@ -132,7 +145,13 @@ export async function createCustomerImportPlan(
         : null;
       const systemFields = hasSystem ? readSystem(row, storedSystem ?? EMPTY_SYSTEM_FIELDS) : null;
 
-      const customer = match ?? { id: '', fields, stored: null, unmatchedSystems: [], systems: [] };
+      const customer = match ?? {
+        id: session.createId(),
+        fields,
+        stored: null,
+        unmatchedSystems: [],
+        systems: [],
+      };
       if (!match) addToGroup(customersByName, toKey(fields.name), customer);
       customer.fields = fields;
       plannedCustomers.add(customer);
@@ -163,10 +182,7 @@ export async function createCustomerImportPlan(
     async write(writeSession, onProgress) {
       const customers = [...plannedCustomers];
       await assertCanAddCustomers(writeSession, customers.filter(({ stored }) => !stored).length);
-      async function writeBatch(batch: PlannedCustomer[]) {
-        for (const customer of batch) await writeCustomer(writeSession, customer);
-      }
-      await processInBatches(customers, writeBatch, onProgress);
+      await processInBatches(customers, (batch) => writeCustomers(writeSession, batch), onProgress);
     },
   };
 }

@@ -11,6 +11,9 @@ const MAXIMUM_RANKED_PAGE_COUNTS = { code: 4000, wholeWords: 1000, partialWords:
 /** A fault code such as `e04`, unlike a refrigerant, can be common and still have one best page. */
 const CODE_PATTERN = /^(?!r\d\d)[a-z]{1,3}\d+[a-z]?$/;
 
+/** A result carries its page's whole text, and about six fit on a screen. */
+export const RESULT_PAGE_SIZE = 20;
+
 export interface PageSearch {
   query: string;
   /** Limits the search to one manual. */
@@ -30,6 +33,8 @@ export interface PageResult {
 interface IndexQuery {
   index: 'manual_words' | 'manual_trigrams';
   maximumPageCount: number;
+  /** bm25 reads every match in the index, which is wasted on part of a word of one or two letters. */
+  isScored?: boolean;
   /** A term has only letters and digits, so none can end its quotes in this FTS5 expression. */
   expression: string;
 }
@@ -78,13 +83,14 @@ function buildIndexQueries(terms: string[]): IndexQuery[] {
     index: 'manual_trigrams',
     expression: distinctTerms.map(buildTrigramExpression).join(' AND '),
     maximumPageCount: partialWords,
+    isScored: joinedTerm.length > 2,
   };
   return [adjacentQuery, ...(terms.length > 1 ? [scatteredQuery] : []), partialQuery];
 }
 
 async function rankPageIds(
   session: Session,
-  { index, expression, maximumPageCount }: IndexQuery,
+  { index, expression, maximumPageCount, isScored = true }: IndexQuery,
   manualId?: string,
 ) {
   // One statement inserts a manual's pages, so no other manual has an id in their range.
@@ -99,7 +105,7 @@ async function rankPageIds(
   // One JSON value crosses from native code much faster than a row for each match.
   const rows = await session.queryRows<{ ids: string }>(
     `WITH matches AS MATERIALIZED (
-       SELECT rowid AS id, bm25(${index}) AS score FROM ${index}
+       SELECT rowid AS id, ${isScored ? `bm25(${index})` : '0'} AS score FROM ${index}
        WHERE ${index} MATCH ? ${scope.sql})
      SELECT json_group_array(id ORDER BY score, id) AS ids FROM matches`,
     [expression, ...scope.parameters],

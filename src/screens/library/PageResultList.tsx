@@ -8,7 +8,12 @@ import { PagedList } from '@/components/PagedList';
 import { SectionTitle } from '@/components/SectionTitle';
 import { Stack } from '@/components/Stack';
 import { countPages } from '@/database/manualPages';
-import { type PageResult, type PageSearch, searchPages } from '@/database/manualSearch';
+import {
+  type PageResult,
+  type PageSearch,
+  RESULT_PAGE_SIZE,
+  searchPages,
+} from '@/database/manualSearch';
 import { useDatabaseQuery } from '@/hooks/useDatabaseQuery';
 import { usePagedQuery } from '@/hooks/usePagedQuery';
 
@@ -24,11 +29,14 @@ interface PageResultListProps {
 export function PageResultList({ search, otherResults, onSelect }: PageResultListProps) {
   const { t } = useTranslation();
   // Each result carries its query, because the previous results stay while the next ones load.
-  const resultsQuery = usePagedQuery(['manualPages', search], async (session, page) =>
-    (await searchPages(session, search, page)).map((result) => ({
-      ...result,
-      query: search.query,
-    })),
+  const resultsQuery = usePagedQuery(
+    ['manualPages', search],
+    async (session, page) =>
+      (await searchPages(session, search, page)).map((result) => ({
+        ...result,
+        query: search.query,
+      })),
+    RESULT_PAGE_SIZE,
   );
   const { data: pageCounts = { pending: 0, failed: 0 } } = useDatabaseQuery(
     ['unsearchablePages', search.manualId],

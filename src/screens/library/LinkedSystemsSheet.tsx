@@ -7,6 +7,7 @@ import { ListRow } from '@/components/ListRow';
 import { QueryContent } from '@/components/QueryContent';
 import { Sheet } from '@/components/Sheet';
 import { Stack } from '@/components/Stack';
+import { UnlinkableRow } from '@/components/UnlinkableRow';
 import { linkManual, listLinkedSystems, unlinkManual } from '@/database/manuals';
 import { useAction } from '@/hooks/useAction';
 import { useDatabaseQuery } from '@/hooks/useDatabaseQuery';
@@ -14,7 +15,6 @@ import { useServiceContext } from '@/hooks/useServiceContext';
 import { useIsDialogOpen } from '@/stores/dialogStore';
 
 import { SystemPicker } from '../systems/SystemPicker';
-import { UnlinkableRow } from './UnlinkableRow';
 
 export function LinkedSystemsSheet({ manualId, onClose }: { manualId: string; onClose(): void }) {
   const { t } = useTranslation();

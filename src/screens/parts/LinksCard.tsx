@@ -7,8 +7,7 @@ import { Card } from '@/components/Card';
 import { IconButton } from '@/components/IconButton';
 import { ListCard } from '@/components/ListCard';
 import { QueryContent } from '@/components/QueryContent';
-import { Row } from '@/components/Row';
-import { Stack } from '@/components/Stack';
+import { UnlinkableRow } from '@/components/UnlinkableRow';
 import type { QueryState } from '@/hooks/useDatabaseQuery';
 
 const COLLAPSED_ROW_COUNT = 4;
@@ -45,16 +44,9 @@ export function LinksCard<Item extends { id: string }>(props: LinksCardProps<Ite
     return (
       <ListCard title={title} action={linkButton}>
         {visibleItems.map((item) => (
-          <Row key={item.id} gap="xs">
-            <Stack grow>{renderRow(item)}</Stack>
-            <IconButton
-              icon="unlink-outline"
-              label={t('parts.links.unlink', { name: getName(item) })}
-              variant="plain"
-              color="textSecondary"
-              onPress={() => onUnlink(item)}
-            />
-          </Row>
+          <UnlinkableRow key={item.id} name={getName(item)} onUnlink={() => onUnlink(item)}>
+            {renderRow(item)}
+          </UnlinkableRow>
         ))}
         {visibleItems.length < items.length && (
           <Button

@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { IconButton } from '@/components/IconButton';
-import { Row } from '@/components/Row';
-import { Stack } from '@/components/Stack';
+import { IconButton } from './IconButton';
+import { Row } from './Row';
+import { Stack } from './Stack';
 
 interface UnlinkableRowProps {
   /** Names the row in the button's label. */
@@ -19,7 +19,7 @@ export function UnlinkableRow({ name, onUnlink, children }: UnlinkableRowProps) 
       <Stack grow>{children}</Stack>
       <IconButton
         icon="unlink-outline"
-        label={t('library.systems.unlink', { name })}
+        label={t('common.unlink', { name })}
         variant="plain"
         color="textSecondary"
         onPress={onUnlink}

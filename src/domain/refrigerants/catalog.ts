@@ -42,14 +42,12 @@ export function findRefrigerant(code: string): Refrigerant | null {
   return REFRIGERANTS_BY_CODE.get(code) ?? null;
 }
 
+const CODES_BY_KEY = new Map(REFRIGERANTS.map(({ code }) => [buildCodeKey(code), code]));
+
 /** The canonical code that `text` names, or `null` if it names no listed refrigerant. */
 export function normalizeRefrigerantCode(text: string): string | null {
   const key = buildCodeKey(text);
-  return (
-    REFRIGERANTS.find(({ code }) => buildCodeKey(code) === key)?.code ??
-    CODE_ALIASES.get(key) ??
-    null
-  );
+  return CODES_BY_KEY.get(key) ?? CODE_ALIASES.get(key) ?? null;
 }
 
 /** Matches the start of a code, or a chemical or trade name. An exact code comes first. */

@@ -28,9 +28,15 @@ const SYSTEM_KEY_COLUMNS = [
   'charge',
 ] as const;
 
+interface StoredSystem {
+  system: System;
+  labelKey: string;
+  serialKey: string;
+}
+
 interface PlannedCustomer extends PlannedRecord<CustomerFields> {
   /** The stored systems that no row has matched yet. */
-  unmatchedSystems: System[];
+  unmatchedSystems: StoredSystem[];
   systems: PlannedRecord<SystemFields>[];
 }
 
@@ -39,17 +45,16 @@ function toKey(text = ''): string {
 }
 
 /** Matches by serial number, else by name. Several rows with one name match as many systems. */
-function findMatchingSystem(row: ImportRow, systems: System[]): System | null {
+function findMatchingSystem(row: ImportRow, systems: StoredSystem[]): System | null {
   const serial = toKey(row.readText('serial'));
   const label = toKey(readSystemLabel(row));
-  const hasSerial = (system: System) => toKey(system.serial) === serial;
-  const namesakes = systems.filter((system) => toKey(system.label) === label);
-  return (
+  const hasSerial = ({ serialKey }: StoredSystem) => serialKey === serial;
+  const namesakes = systems.filter(({ labelKey }) => labelKey === label);
+  const match =
     namesakes.find(hasSerial) ??
     (serial ? systems.find(hasSerial) : undefined) ??
-    namesakes.find((system) => !serial || !system.serial) ??
-    null
-  );
+    namesakes.find(({ serialKey }) => !serial || !serialKey);
+  return match?.system ?? null;
 }
 
 /** A customer's details can be written once, above the rows of its other systems. */
@@ -93,11 +98,16 @@ export async function createCustomerImportPlan(
   const { t, formats } = context;
   const { readCustomer, readSystem } = createCustomerRowReaders(context);
   const storedSystems = new Map<string, System[]>();
-  for (const system of await listAllSystems(session))
+  for (const system of await listAllSystems(session)) {
     addToGroup(storedSystems, system.customerId, system);
+  }
   const customersByName = new Map<string, PlannedCustomer[]>();
   for (const { id, ...fields } of await listAllCustomers(session)) {
-    const unmatchedSystems = storedSystems.get(id) ?? [];
+    const unmatchedSystems = (storedSystems.get(id) ?? []).map((system) => ({
+      system,
+      labelKey: toKey(system.label),
+      serialKey: toKey(system.serial),
+    }));
     addToGroup(customersByName, toKey(fields.name), {
       id,
       fields,
@@ -123,10 +133,12 @@ export async function createCustomerImportPlan(
   function addSystem(customer: PlannedCustomer, fields: SystemFields, stored: System | null) {
     const isRepeatedRow = customer.systems.some(
       (earlier) =>
-        fields.serial !== '' && getChangeStatus({ ...earlier, stored: fields }) === 'unchanged',
+        fields.serial !== '' &&
+        fields.serial === earlier.fields.serial &&
+        getChangeStatus({ ...earlier, stored: fields }) === 'unchanged',
     );
     if (isRepeatedRow && !stored) return;
-    customer.unmatchedSystems = customer.unmatchedSystems.filter((system) => system !== stored);
+    customer.unmatchedSystems = customer.unmatchedSystems.filter(({ system }) => system !== stored);
     customer.systems.push({ id: stored?.id ?? session.createId(), fields, stored });
   }
 

@@ -27,7 +27,7 @@ const MINIMUM_DATE = '0000-01-01';
  * a system edit moves a date through its trigger.
  */
 const WITH_DUE_DATES = `
-  WITH due_dates AS (
+  WITH due_dates AS NOT MATERIALIZED (
     SELECT customer_id, system_id, next_due AS due_date,
       NULL AS kind, NULL AS job_id, NULL AS earliest_date
     FROM plans WHERE ?4 AND active = 1 AND next_due BETWEEN ?1 AND ?2
@@ -86,7 +86,8 @@ export async function listDueGroups(
   filter: DueFilter,
   { limit, offset }: Page,
 ): Promise<DueGroup[]> {
-  // One JSON column costs the driver far less than a column for each field.
+  // One JSON column costs the driver far less than a column for each field. The IN condition
+  // repeats the join so that SQLite drops other customers' rows while it scans the index.
   const rows = await session.queryRows<{ groupJson: string }>(
     `${WITH_DUE_DATES},
      page AS (
@@ -99,12 +100,13 @@ export async function listDueGroups(
        'id', customers.id, 'name', name, 'address', address, 'openingHours', opening_hours,
        'accessNotes', access_notes, 'phone', iif(phone = '', contact_phone, phone),
        'firstDueDate', first_due_date,
-       'items', json((
-         SELECT json_group_array(${DUE_ITEM_JSON} ORDER BY due_date, systems.sort_key)
-         FROM due_dates ${JOIN_ITEM_DETAILS}
-         WHERE due_dates.customer_id = page.customer_id))
+       'items', json_group_array(${DUE_ITEM_JSON} ORDER BY due_date, systems.sort_key)
      ) AS groupJson
-     FROM page CROSS JOIN customers ON customers.id = page.customer_id
+     FROM due_dates
+     CROSS JOIN page ON page.customer_id = due_dates.customer_id
+     CROSS JOIN customers ON customers.id = page.customer_id ${JOIN_ITEM_DETAILS}
+     WHERE due_dates.customer_id IN (SELECT customer_id FROM page)
+     GROUP BY page.customer_id
      ORDER BY first_due_date, customers.sort_key, customers.id`,
     [...buildParameters(scope, getFilterRange(filter, scope.today)), limit, offset],
   );

@@ -3,7 +3,6 @@ import { useCallback, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { IconButton } from '@/components/IconButton';
 import { Screen } from '@/components/Screen';
 import { ZoomableImage } from '@/components/ZoomableImage';
 import type { PdfViewerHandle } from '@/device/views';
@@ -14,10 +13,10 @@ import { createStyles } from '@/theme';
 import { FailedPageNotice } from './FailedPageNotice';
 import { GoToPageSheet } from './GoToPageSheet';
 import { LinkedSystemsSheet } from './LinkedSystemsSheet';
+import { ManualMenuButton } from './ManualMenuButton';
 import { ManualPdf } from './ManualPdf';
 import { ManualSearchSheet } from './ManualSearchSheet';
 import { PageControls } from './PageControls';
-import { useManualMenu } from './useManualMenu';
 import { useSaveLastPage } from './useSaveLastPage';
 
 interface ManualViewerProps {
@@ -36,7 +35,6 @@ export function ManualViewer({ manual, imagePaths, initialPageNumber }: ManualVi
   const [openSheet, setOpenSheet] = useState<'search' | 'page' | 'systems' | null>(null);
   // Outlives the sheet, so that the user can go through the results one by one.
   const [searchText, setSearchText] = useState('');
-  const menuAction = useManualMenu(manual, () => setOpenSheet('systems'));
   useSaveLastPage(manual.id, pageNumber);
   useFocusEffect(useCallback(() => shell.keepScreenAwake(), [shell]));
 
@@ -52,14 +50,7 @@ export function ManualViewer({ manual, imagePaths, initialPageNumber }: ManualVi
     <Screen
       title={manual.title}
       isScrollable={false}
-      actions={
-        <IconButton
-          icon="ellipsis-horizontal"
-          label={t('common.moreActions')}
-          variant="header"
-          onPress={menuAction.run}
-        />
-      }
+      actions={<ManualMenuButton manual={manual} onShowSystems={() => setOpenSheet('systems')} />}
       footer={
         <PageControls
           pageNumber={pageNumber}

@@ -1,15 +1,14 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
-import { SharePdfButton } from '@/screens/jobs/SharePdfButton';
 import { Button } from '@/components/Button';
-import { IconButton } from '@/components/IconButton';
 import { ListCard } from '@/components/ListCard';
+import { MenuButton, type MenuItem } from '@/components/MenuButton';
 import { Screen } from '@/components/Screen';
 import { canFinishVisit, listRemainingEntries, type Visit } from '@/domain/visit';
 import { useShareDocument } from '@/hooks/useShareDocument';
 import { SignatureRecordCard } from '@/screens/jobs/SignatureRecordCard';
-import { type Choice, showChoice } from '@/stores/dialogStore';
+import { SharePdfButton } from '@/screens/jobs/SharePdfButton';
 
 import { useVisitActions } from './useVisitActions';
 import { VisitEntryRow } from './VisitEntryRow';
@@ -25,22 +24,19 @@ export function VisitView({ visit, customerName }: { visit: Visit; customerName:
   const nextEntry =
     remainingEntries.find(({ status }) => status === 'inProgress') ?? remainingEntries[0];
 
-  async function showMenu() {
-    const skipLabel = t('visits.skip.remaining');
-    const skipChoice: Choice<() => void> = {
-      value: () => skipEntries.run(remainingEntries, skipLabel),
-      label: skipLabel,
-      icon: 'play-skip-forward',
-    };
-    const cancelChoice: Choice<() => void> = {
-      value: cancel.run,
-      label: t('visits.cancel.button'),
-      icon: 'close-circle',
-      isDestructive: true,
-    };
-    const choices = nextEntry ? [skipChoice, cancelChoice] : [cancelChoice];
-    (await showChoice({ title: t('visits.title'), choices }))?.();
-  }
+  const skipLabel = t('visits.skip.remaining');
+  const skipItem: MenuItem = {
+    label: skipLabel,
+    icon: 'play-skip-forward',
+    onSelect: () => skipEntries.run(remainingEntries, skipLabel),
+  };
+  const cancelItem: MenuItem = {
+    label: t('visits.cancel.button'),
+    icon: 'close-circle',
+    isDestructive: true,
+    onSelect: cancel.run,
+  };
+  const menuItems = nextEntry ? [skipItem, cancelItem] : [cancelItem];
 
   function renderFooter() {
     if (isFinished) {
@@ -88,16 +84,7 @@ export function VisitView({ visit, customerName }: { visit: Visit; customerName:
     <Screen
       title={t('visits.title')}
       subtitle={customerName}
-      actions={
-        !isFinished && (
-          <IconButton
-            icon="ellipsis-horizontal"
-            label={t('common.moreActions')}
-            variant="header"
-            onPress={() => void showMenu()}
-          />
-        )
-      }
+      actions={!isFinished && <MenuButton title={t('visits.title')} items={menuItems} />}
       footer={renderFooter()}
     >
       <VisitProgressCard visit={visit} />

@@ -1,16 +1,21 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
+import { MenuButton, type MenuItem } from '@/components/MenuButton';
 import { renameManual } from '@/database/manuals';
 import type { Manual } from '@/domain/manual';
-import { type Action, useAction } from '@/hooks/useAction';
 import { useServiceContext } from '@/hooks/useServiceContext';
 import { deleteManual } from '@/services/deleteManual';
-import { type Choice, showChoice, showConfirm, showPrompt } from '@/stores/dialogStore';
+import { showConfirm, showPrompt } from '@/stores/dialogStore';
 
 import { useIndexingRetry } from './useIndexingRetry';
 
-export function useManualMenu(manual: Manual, onShowSystems: () => void): Action<[]> {
+interface ManualMenuButtonProps {
+  manual: Manual;
+  onShowSystems(): void;
+}
+
+export function ManualMenuButton({ manual, onShowSystems }: ManualMenuButtonProps) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const context = useServiceContext();
@@ -38,21 +43,17 @@ export function useManualMenu(manual: Manual, onShowSystems: () => void): Action
     navigation.goBack();
   }
 
-  return useAction(async () => {
-    type MenuChoice = Choice<() => Promise<void> | void>;
-    const retryChoice: MenuChoice = {
-      value: retryAction.run,
-      label: t('library.indexing.retry'),
-      description: t('library.indexing.failed', { count: manual.failedPageCount }),
-      icon: 'refresh',
-    };
-    const choices: MenuChoice[] = [
-      { value: promptForTitle, label: t('common.rename'), icon: 'pencil' },
-      { value: onShowSystems, label: t('library.systems.title'), icon: 'link' },
-      ...(manual.failedPageCount > 0 ? [retryChoice] : []),
-      { value: confirmDeletion, label: t('common.delete'), icon: 'trash', isDestructive: true },
-    ];
-    const runChoice = await showChoice({ title: manual.title, choices });
-    await runChoice?.();
-  });
+  const retryItem: MenuItem = {
+    label: t('library.indexing.retry'),
+    description: t('library.indexing.failed', { count: manual.failedPageCount }),
+    icon: 'refresh',
+    onSelect: retryAction.run,
+  };
+  const items: MenuItem[] = [
+    { label: t('common.rename'), icon: 'pencil', onSelect: promptForTitle },
+    { label: t('library.systems.title'), icon: 'link', onSelect: onShowSystems },
+    ...(manual.failedPageCount > 0 ? [retryItem] : []),
+    { label: t('common.delete'), icon: 'trash', isDestructive: true, onSelect: confirmDeletion },
+  ];
+  return <MenuButton title={manual.title} items={items} />;
 }

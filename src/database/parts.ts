@@ -1,3 +1,4 @@
+import type { SqlValue } from '@/device/sqlDriver';
 import { normalizeBarcode } from '@/domain/barcode';
 import type { Part, PartDetails } from '@/domain/part';
 import { buildSearchText, buildSortKey } from '@/domain/searchText';
@@ -11,6 +12,7 @@ import {
   type Page,
   queryCount,
   queryFirstRow,
+  queryJsonArray,
   updateRecord,
 } from './records';
 import { CANDIDATE_IDS, loadCandidateCondition, type SearchScope } from './searchIndex';
@@ -117,6 +119,20 @@ export function findPartByBarcode(session: Session, barcode: string): Promise<Pa
   return findPartWhere(session, 'barcode_key = ?', normalizeBarcode(barcode));
 }
 
+function queryParts(session: Session, clauses: string, parameters?: SqlValue[]): Promise<Part[]> {
+  return queryJsonArray(
+    session,
+    `SELECT json_group_array(${PART_JSON}) AS json
+     FROM (SELECT ${PART_COLUMNS} FROM parts ${clauses})`,
+    parameters,
+  );
+}
+
+/** Parts with one name are in order of insertion, because an import matches them by position. */
+export function listAllParts(session: Session): Promise<Part[]> {
+  return queryParts(session, 'ORDER BY sort_key, rowid');
+}
+
 /** Without `page`, lists every match. */
 export async function listParts(
   session: Session,
@@ -126,15 +142,11 @@ export async function listParts(
   const { condition, order } = LIST_VIEWS[view];
   const candidates = await loadCandidateCondition(session, query, SEARCH_SCOPE);
   const search = buildSearchCondition('search_text', query);
-  // An import or export lists every part, and one JSON value loads several times faster than rows.
-  const row = await queryFirstRow<{ partsJson: string }>(
+  return queryParts(
     session,
-    `SELECT json_group_array(${PART_JSON}) AS partsJson FROM (
-       SELECT ${PART_COLUMNS} FROM parts WHERE ${condition} AND ${candidates.sql} AND ${search.sql}
-       ORDER BY ${order} LIMIT ? OFFSET ?)`,
+    `WHERE ${condition} AND ${candidates.sql} AND ${search.sql} ORDER BY ${order} LIMIT ? OFFSET ?`,
     [...candidates.parameters, ...search.parameters, limit, offset],
   );
-  return JSON.parse(row?.partsJson ?? '[]') as Part[];
 }
 
 export function countParts(session: Session): Promise<number> {

@@ -65,6 +65,19 @@ export async function queryCount(
   return (await queryFirstRow<{ count: number }>(session, sql, parameters))?.count ?? 0;
 }
 
+/**
+ * Runs a query whose one value is a JSON array named `json`, which crosses from native code much
+ * faster than a row for each item. SQLite rounds a REAL to 15 digits in JSON.
+ */
+export async function queryJsonArray<Item>(
+  session: Session,
+  sql: string,
+  parameters?: readonly SqlValue[],
+): Promise<Item[]> {
+  const row = await queryFirstRow<{ json: string }>(session, sql, parameters);
+  return JSON.parse(row?.json ?? '[]') as Item[];
+}
+
 /** Keeps a statement within SQLite's limit of 32,766 parameters. */
 const ROWS_PER_INSERT = 500;
 

@@ -79,6 +79,15 @@ test.each(LANGUAGES)(
   },
 );
 
+test('parts with one name and no code keep their prices when their export is imported', async () => {
+  const context = await createTestContext();
+  const rows = Array.from({ length: 12 }, (_, index) => `Fan,${index + 1}`);
+  await importContent(context, 'parts', ['Name,Price', ...rows].join('\n'));
+  const storedParts = await listParts(context.database);
+  await importContent(context, 'parts', await exportText(context, 'parts'));
+  expect(await listParts(context.database)).toEqual(storedParts);
+});
+
 test('an export without records is refused', async () => {
   await expect(exportSpreadsheet(await createTestContext(), 'parts')).rejects.toMatchObject({
     translationKey: 'spreadsheets.export.empty',

@@ -1,6 +1,6 @@
 import type { Session } from '@/database/connection';
 import { listAllClosedJobs, listAllCustomers, listAllSystems } from '@/database/exportRows';
-import { listParts } from '@/database/parts';
+import { listAllParts } from '@/database/parts';
 import { getProfile } from '@/database/profile';
 import { listClosedJobColumns } from '@/documents/closedJobTable';
 import { buildCsv, type CsvCell } from '@/documents/csv';
@@ -48,7 +48,7 @@ const TABLE_LOADERS: Record<
 > = {
   customers: async (session, { t }) => buildCustomerTable(await listAllCustomers(session), t),
   systems: loadSystemTable,
-  parts: async (session, { t }) => buildPartTable(await listParts(session), t),
+  parts: async (session, { t }) => buildPartTable(await listAllParts(session), t),
   jobs: loadJobTable,
 };
 

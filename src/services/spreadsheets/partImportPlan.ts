@@ -1,6 +1,5 @@
 import type { Session } from '@/database/connection';
-import { listAllPartDetails } from '@/database/exportRows';
-import { upsertParts } from '@/database/parts';
+import { listAllParts, upsertParts } from '@/database/parts';
 import { recordStockMovements } from '@/database/stockMovements';
 import { normalizeBarcode } from '@/domain/barcode';
 import type { Part, PartDetails } from '@/domain/part';
@@ -38,7 +37,7 @@ export async function createPartImportPlan(
     if (part.barcode) partsByBarcode.set(normalizeBarcode(part.barcode), part);
   }
 
-  for (const part of await listAllPartDetails(session)) {
+  for (const part of await listAllParts(session)) {
     indexPart(part);
     addToGroup(storedPartsByName, part.name.toLowerCase(), part);
   }

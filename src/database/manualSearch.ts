@@ -1,7 +1,7 @@
 import { parseQueryTerms } from '@/domain/manualTokens';
 
 import type { Session } from './connection';
-import type { Page } from './records';
+import { type Page, queryJsonArray } from './records';
 
 /**
  * Ranking costs time for every match, so a term on more pages than this is ranked among the most
@@ -88,11 +88,11 @@ function buildIndexQueries(terms: string[]): IndexQuery[] {
   return [adjacentQuery, ...(terms.length > 1 ? [scatteredQuery] : []), partialQuery];
 }
 
-async function rankPageIds(
+function rankPageIds(
   session: Session,
   { index, expression, maximumPageCount, isScored = true }: IndexQuery,
   manualId?: string,
-) {
+): Promise<number[]> {
   // One statement inserts a manual's pages, so no other manual has an id in their range.
   const scope =
     manualId === undefined
@@ -102,15 +102,14 @@ async function rankPageIds(
                 AND rowid <= (SELECT max(id) FROM manual_pages WHERE manual_id = ?)`,
           parameters: [manualId, manualId],
         };
-  // One JSON value crosses from native code much faster than a row for each match.
-  const rows = await session.queryRows<{ ids: string }>(
+  return queryJsonArray(
+    session,
     `WITH matches AS MATERIALIZED (
        SELECT rowid AS id, ${isScored ? `bm25(${index})` : '0'} AS score FROM ${index}
        WHERE ${index} MATCH ? ${scope.sql})
-     SELECT json_group_array(id ORDER BY score, id) AS ids FROM matches`,
+     SELECT json_group_array(id ORDER BY score, id) AS json FROM matches`,
     [expression, ...scope.parameters],
   );
-  return rows.flatMap((row) => JSON.parse(row.ids) as number[]);
 }
 
 /** The pages that hold every term of the query, best first. No query is an error. */

@@ -14,17 +14,18 @@ const LEADING_CONTEXT_LENGTH = 30;
 
 /** The shortest tokens that contain `term`; only the whole words, if there are any. */
 function findMatches(tokens: Token[], term: string): Match[] {
-  const candidates = tokens.filter(({ key }) => containsTerm(key, term));
-  const wholeWords = candidates.filter(({ key }) => key === term);
+  const wholeWords = tokens.filter(({ key }) => key === term);
+  const candidates =
+    wholeWords.length > 0 ? wholeWords : tokens.filter(({ key }) => containsTerm(key, term));
   const coveredOffsets = new Set<number>();
-  return (wholeWords.length > 0 ? wholeWords : candidates)
+  return candidates
     .sort((first, second) => first.key.length - second.key.length)
     .filter(({ start, end }) => {
       if (coveredOffsets.has(start) || coveredOffsets.has(end)) return false;
       coveredOffsets.add(start).add(end);
       return true;
     })
-    .map((token) => ({ ...token, term }));
+    .map(({ key, start, end }) => ({ key, start, end, term }));
 }
 
 function listMatches(text: string, words: Token[], terms: string[]): Match[] {
@@ -37,8 +38,9 @@ function listMatches(text: string, words: Token[], terms: string[]): Match[] {
 
 /** The offset of the first match that is followed closely by the most distinct terms. */
 function findBestOffset(matches: Match[]): number {
+  const foundTermCount = new Set(matches.map(({ term }) => term)).size;
   let best = { offset: 0, termCount: 0 };
-  matches.forEach(({ start }, index) => {
+  for (const [index, { start }] of matches.entries()) {
     const windowEnd = start + SNIPPET_LENGTH - LEADING_CONTEXT_LENGTH;
     const terms = new Set<string>();
     for (const match of matches.slice(index, index + SNIPPET_LENGTH)) {
@@ -46,7 +48,8 @@ function findBestOffset(matches: Match[]): number {
       terms.add(match.term);
     }
     if (terms.size > best.termCount) best = { offset: start, termCount: terms.size };
-  });
+    if (best.termCount === foundTermCount) break;
+  }
   return best.offset;
 }
 

@@ -8,6 +8,7 @@ import {
   insertRecord,
   type Page,
   queryCount,
+  queryJsonArray,
   type StoredRow,
   updateRecord,
 } from './records';
@@ -130,14 +131,14 @@ export function listDayReminders(
 }
 
 /** Of the open and done reminders from `firstDate` to `lastDate`, inclusive. */
-export async function listReminderInstants(
+export function listReminderInstants(
   session: Session,
   firstDate: CalendarDate,
   lastDate: CalendarDate,
 ): Promise<string[]> {
-  const rows = await session.queryRows<{ at: string }>(
-    `SELECT at FROM reminders WHERE ${IS_IN_RANGE}`,
+  return queryJsonArray(
+    session,
+    `SELECT json_group_array(at) AS json FROM reminders WHERE ${IS_IN_RANGE}`,
     [toStartInstant(firstDate), toEndInstant(lastDate)],
   );
-  return rows.map((row) => row.at);
 }

@@ -18,6 +18,9 @@ import {
 import { type DueItem, type DueScope, getDueStatus } from '@/domain/dueItem';
 import type { Reminder } from '@/domain/reminder';
 
+/** About four entries fit below the month. */
+export const DAY_PAGE_SIZE = 20;
+
 export interface TodayCounts {
   overdue: number;
   dueToday: number;
@@ -73,14 +76,21 @@ export async function listDayEntries(
   date: CalendarDate,
   { offset, limit }: Page,
 ): Promise<DayEntry[]> {
-  // Any one source could fill every page up to this one.
-  const sourcePage = { offset: 0, limit: offset + limit };
-  const reminders = await listDayReminders(session, date, sourcePage);
-  const dueItems = await listDayDueItems(session, scope, date, sourcePage);
-  const completedJobs = await listDayCompletedJobs(session, date, sourcePage);
+  // Each source fills what the earlier ones left of the pages up to this one.
+  const getRemainder = (loadedCount: number) => ({
+    offset: 0,
+    limit: offset + limit - loadedCount,
+  });
+  const reminders = await listDayReminders(session, date, getRemainder(0));
+  const dueItems = await listDayDueItems(session, scope, date, getRemainder(reminders.length));
+  const completedJobs = await listDayCompletedJobs(
+    session,
+    date,
+    getRemainder(reminders.length + dueItems.length),
+  );
   return [
     ...reminders.map((reminder) => ({ type: 'reminder' as const, ...reminder })),
     ...dueItems.map((item) => ({ type: 'due' as const, ...item })),
     ...completedJobs.map((job) => ({ type: 'completed' as const, ...job })),
-  ].slice(offset, offset + limit);
+  ].slice(offset);
 }

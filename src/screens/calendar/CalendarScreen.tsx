@@ -13,7 +13,7 @@ import { getMonthStart } from '@/domain/calendarMonth';
 import { useDatabaseQuery } from '@/hooks/useDatabaseQuery';
 import { usePagedQuery } from '@/hooks/usePagedQuery';
 import type { ScreenProps } from '@/routes';
-import { listDayEntries, loadMonthMarkers } from '@/services/agenda';
+import { DAY_PAGE_SIZE, listDayEntries, loadMonthMarkers } from '@/services/agenda';
 import { useFormats } from '@/stores/profileStore';
 
 import { useDueScope } from '../today/useDueScope';
@@ -31,8 +31,10 @@ export function CalendarScreen({ navigation }: ScreenProps<'Calendar'>) {
   const markers = useDatabaseQuery(['monthMarkers', scope, monthStart], (session) =>
     loadMonthMarkers(session, scope, monthStart),
   );
-  const entries = usePagedQuery(['dayEntries', scope, date], (session, page) =>
-    listDayEntries(session, scope, date, page),
+  const entries = usePagedQuery(
+    ['dayEntries', scope, date],
+    (session, page) => listDayEntries(session, scope, date, page),
+    DAY_PAGE_SIZE,
   );
   const addReminder = () => navigation.navigate('ReminderEditor', { date });
 

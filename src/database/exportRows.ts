@@ -1,7 +1,6 @@
-/** Whole tables, for spreadsheets. */
+/** Bulk reads for the import and export of spreadsheets. */
 import type { Customer } from '@/domain/customer';
-import type { Job } from '@/domain/job';
-import type { Part } from '@/domain/part';
+import type { JobWithRefrigerant } from '@/domain/job';
 import type { System } from '@/domain/system';
 
 import type { Session } from './connection';
@@ -10,30 +9,18 @@ import { JOB_COLUMNS, type JobRow, parseJobRow } from './jobs';
 import type { Page, StoredRow } from './records';
 import { parseSystemRow, SYSTEM_COLUMNS } from './systems';
 
-export interface JobWithRefrigerant extends Job {
-  addedKg: number | null;
-  recoveredKg: number | null;
-}
-
 export function listAllCustomers(session: Session): Promise<Customer[]> {
   return session.queryRows(`SELECT ${CUSTOMER_COLUMNS} FROM customers ORDER BY sort_key, id`);
 }
 
-export async function listAllSystems(session: Session): Promise<System[]> {
+/** Of every customer, or of those in `customerIds`. */
+export async function listAllSystems(session: Session, customerIds?: string[]): Promise<System[]> {
+  const condition = customerIds ? 'customer_id IN (SELECT value FROM json_each(?))' : 'TRUE';
   const rows = await session.queryRows<StoredRow<System>>(
-    `SELECT ${SYSTEM_COLUMNS} FROM systems ORDER BY sort_key, rowid`,
+    `SELECT ${SYSTEM_COLUMNS} FROM systems WHERE ${condition} ORDER BY sort_key, rowid`,
+    customerIds && [JSON.stringify(customerIds)],
   );
   return rows.map(parseSystemRow);
-}
-
-/** One JSON value crosses from native code much faster than a row for each part. */
-export async function listAllPartDetails(session: Session): Promise<Omit<Part, 'qty'>[]> {
-  const rows = await session.queryRows<{ json: string }>(
-    `SELECT json_group_array(json_object('id', id, 'code', code, 'barcode', barcode, 'name', name,
-       'unitPrice', unit_price, 'currency', currency, 'minQty', min_qty)) AS json
-     FROM parts`,
-  );
-  return rows.flatMap((row) => JSON.parse(row.json) as Omit<Part, 'qty'>[]);
 }
 
 /** Oldest first. */

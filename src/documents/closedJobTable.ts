@@ -1,14 +1,12 @@
-import type { Job } from '@/domain/job';
+import type { Job, JobWithRefrigerant } from '@/domain/job';
 import type { Measure } from '@/i18n/measureFormats';
 
 import type { CsvCell } from './csv';
 import type { DocumentLocale } from './printableDocument';
 
-type ExportedJob = Job & { addedKg: number | null; recoveredKg: number | null };
-
 export interface JobColumn {
   header: string;
-  getCell(job: ExportedJob): CsvCell;
+  getCell(job: JobWithRefrigerant): CsvCell;
 }
 
 /** The columns of the closed jobs' CSV export, in the user's units, from each job's snapshot. */
@@ -17,7 +15,7 @@ export function listClosedJobColumns({ t, formats }: DocumentLocale): JobColumn[
 
   function createColumn(
     header: string,
-    getValue: (job: ExportedJob) => CsvCell | undefined,
+    getValue: (job: JobWithRefrigerant) => CsvCell | undefined,
   ): JobColumn {
     return { header, getCell: (job) => getValue(job) ?? null };
   }
@@ -25,7 +23,7 @@ export function listClosedJobColumns({ t, formats }: DocumentLocale): JobColumn[
   function createMeasureColumn(
     label: string,
     measure: Measure,
-    getMetricValue: (job: ExportedJob) => number | null,
+    getMetricValue: (job: JobWithRefrigerant) => number | null,
     getMeasure = (_job: Job) => measure,
   ) {
     return createColumn(`${label} (${measure.symbol})`, (job) => {

@@ -121,6 +121,12 @@ export interface ClosedJob extends Job {
   photos: JobPhoto[];
 }
 
+/** A job with the sums of its refrigerant movements. A sum is `null` without such a movement. */
+export interface JobWithRefrigerant extends Job {
+  addedKg: number | null;
+  recoveredKg: number | null;
+}
+
 /** The fields that the job screen saves on every change. */
 export type JobDraft = Pick<
   Job,

@@ -90,19 +90,20 @@ async function writeCustomers(session: Session, customers: PlannedCustomer[]): P
   }
 }
 
-/** One row is a customer with at most one system. A customer matches by name and address. */
-export async function createCustomerImportPlan(
-  session: Session,
-  context: PlanContext,
-): Promise<ImportPlan> {
-  const { t, formats } = context;
-  const { readCustomer, readSystem } = createCustomerRowReaders(context);
+/** The stored customers that `rows` name, with their systems, by the key of their name. */
+async function loadCustomersByName(session: Session, rows: ImportRow[]) {
+  const names = new Set(rows.map((row) => row.getText('customerName')));
+  const nameKeys = new Set([...names].map((name) => toKey(name)));
+  const customers = (await listAllCustomers(session)).filter(({ name }) =>
+    nameKeys.has(toKey(name)),
+  );
+  const customerIds = customers.map(({ id }) => id);
   const storedSystems = new Map<string, System[]>();
-  for (const system of await listAllSystems(session)) {
+  for (const system of await listAllSystems(session, customerIds)) {
     addToGroup(storedSystems, system.customerId, system);
   }
   const customersByName = new Map<string, PlannedCustomer[]>();
-  for (const { id, ...fields } of await listAllCustomers(session)) {
+  for (const { id, ...fields } of customers) {
     const unmatchedSystems = (storedSystems.get(id) ?? []).map((system) => ({
       system,
       labelKey: toKey(system.label),
@@ -116,6 +117,18 @@ export async function createCustomerImportPlan(
       systems: [],
     });
   }
+  return customersByName;
+}
+
+/** One row is a customer with at most one system. A customer matches by name and address. */
+export async function createCustomerImportPlan(
+  session: Session,
+  context: PlanContext,
+  rows: ImportRow[],
+): Promise<ImportPlan> {
+  const { t, formats } = context;
+  const { readCustomer, readSystem } = createCustomerRowReaders(context);
+  const customersByName = await loadCustomersByName(session, rows);
   const plannedCustomers = new Set<PlannedCustomer>();
   let previousCustomerRow: ImportRow | null = null;
 

@@ -34,7 +34,7 @@ export interface RowContext extends Conventions {
 export class ImportRow {
   constructor(
     readonly rowNumber: number,
-    private readonly cells: Cell[],
+    readonly cells: Cell[],
     private readonly context: RowContext,
   ) {}
 
@@ -56,7 +56,7 @@ export class ImportRow {
 
   /** Unlike `readText`, never throws. */
   getText(column: Column): string {
-    return getCellText(this.getCell(column));
+    return getCellText(this.getCell(column)).normalize('NFC');
   }
 
   hasValue(column: Column): boolean {

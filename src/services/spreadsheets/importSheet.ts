@@ -89,10 +89,6 @@ async function buildPlan(
   const profile = await getProfile(session);
   const planContext = { ...createDocumentLocale(context, profile), profile };
   const { t } = planContext;
-  const plan = await (kind === 'parts' ? createPartImportPlan : createCustomerImportPlan)(
-    session,
-    planContext,
-  );
   const inferred = inferConventions(settings);
   const headerRow = sheet.rows[headerRowIndex] ?? [];
   const rowContext = {
@@ -102,9 +98,17 @@ async function buildPlan(
     decimalSeparator: inferred.decimalSeparator ?? settings.decimalSeparator,
     dateOrder: inferred.dateOrder ?? settings.dateOrder,
   };
+  const rows = sheet.rows
+    .map((cells, rowIndex) => new ImportRow(rowIndex + 1, cells, rowContext))
+    .slice(headerRowIndex + 1);
+  const plan =
+    kind === 'parts'
+      ? await createPartImportPlan(session, planContext)
+      : await createCustomerImportPlan(session, planContext, rows);
   const errors: ImportPreview['errors'] = [];
 
-  function addRow([rowIndex, cells]: [number, Cell[]]) {
+  function addRow(row: ImportRow) {
+    const { rowNumber, cells } = row;
     if (isDecorationRow(cells) || isHeaderRow(cells, headerRow)) return;
     try {
       if (isTotalRow(cells)) throw new RowError(t('spreadsheets.rowError.totalRow'));
@@ -112,15 +116,14 @@ async function buildPlan(
       if (sheet.isCsv && headerRow.length > 0 && !isRowEmpty(cells.slice(headerRow.length))) {
         throw new RowError(t('spreadsheets.rowError.extraCells'));
       }
-      plan.addRow(new ImportRow(rowIndex + 1, cells, rowContext));
+      plan.addRow(row);
     } catch (error) {
       if (!(error instanceof RowError)) throw error;
-      errors.push({ rowNumber: rowIndex + 1, message: error.message });
+      errors.push({ rowNumber, message: error.message });
     }
   }
 
-  const numberedRows = [...sheet.rows.entries()].slice(headerRowIndex + 1);
-  await processInBatches(numberedRows, (batch) => batch.forEach(addRow), onProgress);
+  await processInBatches(rows, (batch) => batch.forEach(addRow), onProgress);
   return { plan, errors, inferred };
 }
 

@@ -6,6 +6,8 @@ import { queryCount, queryFirstRow } from './records';
 
 export const MAXIMUM_ATTEMPT_COUNT = 3;
 const MAXIMUM_PAGE_TEXT_LENGTH = 100_000;
+/** Index blocks merged after each page, in place of `automerge`. */
+const MERGE_STEP_SIZE = 16;
 
 /**
  * Names the same content in every backup, because a manual's pages never change. The integer id
@@ -76,6 +78,9 @@ export async function savePageText(
       `INSERT INTO ${index} (rowid, tokens)
        VALUES ((SELECT id FROM manual_pages WHERE ${PAGE_CONDITION}), ?)`,
       [manualId, pageNumber, tokens],
+    );
+    await session.runStatement(
+      `INSERT INTO ${index} (${index}, rank) VALUES ('merge', ${MERGE_STEP_SIZE})`,
     );
   }
 }

@@ -34,6 +34,9 @@ CREATE VIRTUAL TABLE manual_words USING fts5(
 CREATE VIRTUAL TABLE manual_trigrams USING fts5(
   tokens, tokenize = 'trigram case_sensitive 1', content = '', contentless_delete = 1
 );
+-- An automatic merge holds the database for longer than a frame. savePageText merges in small steps.
+INSERT INTO manual_words (manual_words, rank) VALUES ('automerge', 0);
+INSERT INTO manual_trigrams (manual_trigrams, rank) VALUES ('automerge', 0);
 CREATE TRIGGER manual_pages_delete_tokens AFTER DELETE ON manual_pages WHEN old.state = 'indexed'
   BEGIN
     DELETE FROM manual_words WHERE rowid = old.id;

@@ -92,6 +92,24 @@ test('a phrase ranks above its scattered words', async () => {
   expect(await searchPageNumbers(context, 'high pressure')).toEqual([2, 1]);
 });
 
+test('an article in the query need not be on the page', async () => {
+  await addIndexedManual(context, ['Replace filter yearly', 'Replace the belt']);
+  expect(await searchPageNumbers(context, 'replace the filter')).toEqual([1]);
+});
+
+test('a phrase with an article ranks above its scattered words', async () => {
+  await addIndexedManual(context, [
+    'Filter, fan or belt: replace',
+    'Then replace the filter at once',
+  ]);
+  expect(await searchPageNumbers(context, 'replace the filter')).toEqual([2, 1]);
+});
+
+test('a last term that spells an article is the start of a word', async () => {
+  await addIndexedManual(context, ['Room probe', 'Room thermostat']);
+  expect(await searchPageNumbers(context, 'room the')).toEqual([2]);
+});
+
 test('a page about the word ranks above one that mentions it', async () => {
   await addIndexedManual(context, [
     'Clean the drain after a defrost',

@@ -7,9 +7,15 @@ import { type Page, queryJsonArray } from './records';
  * Ranking costs time for every match, so a term on more pages than this is ranked among the most
  * recently added ones. A search within one manual ranks every match.
  */
-const MAXIMUM_RANKED_PAGE_COUNTS = { code: 4000, wholeWords: 1000, partialWords: 400 };
+const MAXIMUM_RANKED_PAGE_COUNTS = { code: 4000, adjacentWords: 1000, weakMatches: 400 };
 /** A fault code such as `e04`, unlike a refrigerant, can be common and still have one best page. */
 const CODE_PATTERN = /^(?!r\d\d)[a-z]{1,3}\d+[a-z]?$/;
+
+/**
+ * A query's articles are optional, which also spares reading the index's longest position lists.
+ * Those of two letters stay required, because they are also parameter codes such as `Lo`.
+ */
+const ARTICLES = new Set(['the', 'der', 'die', 'das', 'den', 'dem', 'gli', 'les', 'los', 'las']);
 
 /** A result carries its page's whole text, and about six fit on a screen. */
 export const RESULT_PAGE_SIZE = 20;
@@ -33,7 +39,7 @@ export interface PageResult {
 interface IndexQuery {
   index: 'manual_words' | 'manual_trigrams';
   maximumPageCount: number;
-  /** bm25 reads every match in the index, which is wasted on part of a word of one or two letters. */
+  /** bm25 reads every match in the index, which is wasted on the first two letters of a word. */
   isScored?: boolean;
   /** A term has only letters and digits, so none can end its quotes in this FTS5 expression. */
   expression: string;
@@ -63,29 +69,33 @@ function buildTrigramExpression(term: string): string {
 
 /** From the best kind of match to the weakest: adjacent words, whole words, parts of words. */
 function buildIndexQueries(terms: string[]): IndexQuery[] {
-  const distinctTerms = [...new Set(terms)];
+  // The last term can be the start of a longer word.
+  const requiredTerms = terms.filter(
+    (term, index) => !ARTICLES.has(term) || index === terms.length - 1,
+  );
+  const distinctTerms = [...new Set(requiredTerms)];
   const joinedTerm = terms.join('');
-  const { code, wholeWords, partialWords } = MAXIMUM_RANKED_PAGE_COUNTS;
+  const { code, adjacentWords, weakMatches } = MAXIMUM_RANKED_PAGE_COUNTS;
   const adjacentQuery: IndexQuery = {
     index: 'manual_words',
     expression:
       terms.length === 1
         ? `"${joinedTerm}"`
         : `"${joinedTerm}" OR ${buildNearExpression(distinctTerms, terms.length)}`,
-    maximumPageCount: CODE_PATTERN.test(joinedTerm) ? code : wholeWords,
+    maximumPageCount: CODE_PATTERN.test(joinedTerm) ? code : adjacentWords,
   };
   const scatteredQuery: IndexQuery = {
     index: 'manual_words',
     expression: `"${distinctTerms.join('" AND "')}"`,
-    maximumPageCount: wholeWords,
+    maximumPageCount: weakMatches,
   };
   const partialQuery: IndexQuery = {
     index: 'manual_trigrams',
     expression: distinctTerms.map(buildTrigramExpression).join(' AND '),
-    maximumPageCount: partialWords,
-    isScored: joinedTerm.length > 2,
+    maximumPageCount: weakMatches,
+    isScored: (terms[terms.length - 1] ?? '').length > 2,
   };
-  return [adjacentQuery, ...(terms.length > 1 ? [scatteredQuery] : []), partialQuery];
+  return [adjacentQuery, ...(distinctTerms.length > 1 ? [scatteredQuery] : []), partialQuery];
 }
 
 function rankPageIds(
@@ -112,7 +122,7 @@ function rankPageIds(
   );
 }
 
-/** The pages that hold every term of the query, best first. No query is an error. */
+/** The pages that hold every required term of the query, best first. No query is an error. */
 export async function searchPages(
   session: Session,
   { query, manualId }: PageSearch,

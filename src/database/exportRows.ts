@@ -33,7 +33,7 @@ export async function listAllClosedJobs(
     JobRow & Pick<JobWithRefrigerant, 'addedKg' | 'recoveredKg'>
   >(
     `SELECT ${JOB_COLUMNS}, (${sumQuantities}) AS addedKg, (${sumQuantities}) AS recoveredKg
-     FROM jobs WHERE done_date IS NOT NULL ORDER BY done_date, rowid LIMIT ? OFFSET ?`,
+     FROM jobs WHERE done_date IS NOT NULL ORDER BY done_date, done_at, rowid LIMIT ? OFFSET ?`,
     ['added', 'recovered', limit, offset],
   );
   return rows.map(({ addedKg, recoveredKg, ...row }) => ({

@@ -11,6 +11,9 @@ import {
   updateRecord,
 } from './records';
 
+/** Each row counts its pending and failed pages, and about eight fit on a screen. */
+export const MANUAL_PAGE_SIZE = 20;
+
 export type ManualContent = { pdfPath: string; pageCount: number } | { imagePaths: string[] };
 
 export interface LinkedSystem {

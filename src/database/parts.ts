@@ -12,7 +12,7 @@ import {
   type Page,
   queryCount,
   queryFirstRow,
-  queryJsonArray,
+  queryRowsAsJson,
   updateRecord,
 } from './records';
 import { CANDIDATE_IDS, loadCandidateCondition, type SearchScope } from './searchIndex';
@@ -29,7 +29,6 @@ const PART_FIELDS = [
 ] satisfies (keyof Part)[];
 
 export const PART_COLUMNS = buildSelectList('parts', PART_FIELDS);
-const PART_JSON = `json_object(${PART_FIELDS.map((field) => `'${field}', ${field}`).join(', ')})`;
 
 const LIST_VIEWS = {
   byName: { condition: 'TRUE', order: 'sort_key, id' },
@@ -120,10 +119,10 @@ export function findPartByBarcode(session: Session, barcode: string): Promise<Pa
 }
 
 function queryParts(session: Session, clauses: string, parameters?: SqlValue[]): Promise<Part[]> {
-  return queryJsonArray(
+  return queryRowsAsJson<Part>(
     session,
-    `SELECT json_group_array(${PART_JSON}) AS json
-     FROM (SELECT ${PART_COLUMNS} FROM parts ${clauses})`,
+    PART_FIELDS,
+    `SELECT ${PART_COLUMNS} FROM parts ${clauses}`,
     parameters,
   );
 }

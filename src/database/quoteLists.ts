@@ -1,4 +1,4 @@
-import type { Quote, QuoteStatus } from '@/domain/quote';
+import { type Quote, QUOTE_STATUSES, type QuoteStatus } from '@/domain/quote';
 
 import type { Session } from './connection';
 import { buildSearchCondition, buildSelectList, type Page } from './records';
@@ -70,9 +70,11 @@ export async function listQuotes(
 
 export async function countQuotes(session: Session, customerId?: string): Promise<QuoteCounts> {
   const { sql, parameters } = buildFilterCondition({ customerId });
+  // Counting each status's range of the index is faster than GROUP BY, which compares every entry.
   const rows = await session.queryRows<{ status: QuoteStatus; count: number }>(
-    `SELECT status, count(*) AS count FROM quotes WHERE ${sql} GROUP BY status`,
-    parameters,
+    `SELECT value AS status, (SELECT count(*) FROM quotes WHERE status = value AND ${sql}) AS count
+     FROM json_each(?)`,
+    [...parameters, JSON.stringify(QUOTE_STATUSES)],
   );
   const counts = { all: 0, draft: 0, sent: 0, accepted: 0, rejected: 0 };
   for (const { status, count } of rows) {

@@ -78,6 +78,21 @@ export async function queryJsonArray<Item>(
   return JSON.parse(row?.json ?? '[]') as Item[];
 }
 
+/** `queryRows` through `queryJsonArray`, for the columns of `sql` that `fieldNames` lists. */
+export function queryRowsAsJson<Row>(
+  session: Session,
+  fieldNames: readonly (keyof Row & string)[],
+  sql: string,
+  parameters?: readonly SqlValue[],
+): Promise<Row[]> {
+  const properties = fieldNames.map((name) => `'${name}', ${name}`).join(', ');
+  return queryJsonArray(
+    session,
+    `SELECT json_group_array(json_object(${properties})) AS json FROM (${sql})`,
+    parameters,
+  );
+}
+
 /** Keeps a statement within SQLite's limit of 32,766 parameters. */
 const ROWS_PER_INSERT = 500;
 

@@ -9,11 +9,12 @@ import {
   type Page,
   queryCount,
   queryJsonArray,
+  queryRowsAsJson,
   type StoredRow,
   updateRecord,
 } from './records';
 
-const REMINDER_COLUMNS = buildSelectList('reminders', [
+const REMINDER_FIELDS = [
   'id',
   'title',
   'at',
@@ -22,7 +23,7 @@ const REMINDER_COLUMNS = buildSelectList('reminders', [
   'jobId',
   'calendarEventId',
   'done',
-] satisfies (keyof Reminder)[]);
+] satisfies (keyof Reminder)[];
 
 /** A recheck's reminder is hidden with the other statutory dates. */
 const IS_VISIBLE = '(job_id IS NULL OR (SELECT shows_statutory_dates FROM profile))';
@@ -38,8 +39,10 @@ async function queryReminders(
   parameters: string[],
   { limit, offset }: Page,
 ): Promise<Reminder[]> {
-  const rows = await session.queryRows<StoredRow<Reminder>>(
-    `SELECT ${REMINDER_COLUMNS}, customers.name AS customerName
+  const rows = await queryRowsAsJson<StoredRow<Reminder>>(
+    session,
+    [...REMINDER_FIELDS, 'customerName'],
+    `SELECT ${buildSelectList('reminders', REMINDER_FIELDS)}, customers.name AS customerName
      FROM reminders LEFT JOIN customers ON customers.id = reminders.customer_id
      WHERE ${condition} ORDER BY at, reminders.rowid LIMIT ? OFFSET ?`,
     [...parameters, limit, offset],

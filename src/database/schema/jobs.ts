@@ -36,7 +36,7 @@ CREATE TABLE jobs (${RECORD_COLUMNS},
 ) STRICT;
 CREATE INDEX jobs_by_system ON jobs (system_id, done_date, done_at);
 CREATE INDEX jobs_by_plan ON jobs (plan_id);
-CREATE INDEX jobs_by_done_date ON jobs (done_date) WHERE done_date IS NOT NULL;
+CREATE INDEX jobs_by_done_date ON jobs (done_date, done_at) WHERE done_date IS NOT NULL;
 CREATE INDEX open_jobs ON jobs (status, scheduled_for) WHERE status IN ('planned', 'inProgress');
 CREATE UNIQUE INDEX one_open_job_per_plan ON jobs (plan_id)
   WHERE status IN ('planned', 'inProgress');

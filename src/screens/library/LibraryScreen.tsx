@@ -6,7 +6,7 @@ import { EmptyState } from '@/components/EmptyState';
 import { PagedList } from '@/components/PagedList';
 import { Screen } from '@/components/Screen';
 import { SearchField } from '@/components/SearchField';
-import { listManuals } from '@/database/manuals';
+import { listManuals, MANUAL_PAGE_SIZE } from '@/database/manuals';
 import { usePagedQuery } from '@/hooks/usePagedQuery';
 import type { ScreenProps } from '@/routes';
 
@@ -17,8 +17,10 @@ import { useManualImport } from './useManualImport';
 export function LibraryScreen({ navigation }: ScreenProps<'Library'>) {
   const { t } = useTranslation();
   const [searchText, setSearchText] = useState('');
-  const manualsQuery = usePagedQuery(['manuals'], (session, page) =>
-    listManuals(session, '', page),
+  const manualsQuery = usePagedQuery(
+    ['manuals'],
+    (session, page) => listManuals(session, '', page),
+    MANUAL_PAGE_SIZE,
   );
   const importAction = useManualImport();
   const hasManuals = Boolean(manualsQuery.data?.length);

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/Button';
 import { EmptyState } from '@/components/EmptyState';
-import { listManuals } from '@/database/manuals';
+import { listManuals, MANUAL_PAGE_SIZE } from '@/database/manuals';
 import { usePagedQuery } from '@/hooks/usePagedQuery';
 
 import { SearchSheet } from '../customers/SearchSheet';
@@ -20,8 +20,10 @@ export function ManualPicker({ onSelect, onClose }: ManualPickerProps) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const [searchText, setSearchText] = useState('');
-  const query = usePagedQuery(['manualPicker', searchText], (session, page) =>
-    listManuals(session, searchText, page),
+  const query = usePagedQuery(
+    ['manualPicker', searchText],
+    (session, page) => listManuals(session, searchText, page),
+    MANUAL_PAGE_SIZE,
   );
 
   function openLibrary() {

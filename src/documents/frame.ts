@@ -42,6 +42,13 @@ function renderLetterhead(
   </table>`;
 }
 
+export function listNumberAndDate(number: string, date: string, { t }: DocumentLocale): Fact[] {
+  return [
+    { label: t('documents.number'), value: number },
+    { label: t('documents.date'), value: date },
+  ];
+}
+
 export function renderTitleBlock({ title, subtitle, references }: TitleBlock): Html {
   return html`<table class="title-block">
     <tr>

@@ -1,7 +1,7 @@
 import type { ClosedJob } from '@/domain/job';
 
 import { joinDetails, renderHighlights, renderSummary } from './blocks';
-import { buildDocument } from './frame';
+import { buildDocument, listNumberAndDate } from './frame';
 import { listJobHighlights, renderJobSections } from './jobSections';
 import { buildCustomerPanel, buildSystemPanel } from './panels';
 import { arrangePhotoRows } from './photoSection';
@@ -29,10 +29,7 @@ export function buildJobReport(job: ReportedJob, locale: DocumentLocale): Printa
       business,
       logoPath: job.logoPath,
       title,
-      references: [
-        { label: t('documents.number'), value: job.reportNumber },
-        { label: t('documents.date'), value: date },
-      ],
+      references: listNumberAndDate(job.reportNumber, date, locale),
       nameParts: [numberedTitle, customer.name, system.label],
       body: [
         renderSummary([buildCustomerPanel(customer, locale), buildSystemPanel(system, locale)]),

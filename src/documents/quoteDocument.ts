@@ -13,7 +13,7 @@ import {
   renderSummary,
   renderTextSection,
 } from './blocks';
-import { buildDocument } from './frame';
+import { buildDocument, listNumberAndDate } from './frame';
 import { type Html, html, type HtmlContent } from './html';
 import { buildCustomerPanel, buildSystemPanel, buildTechnicianPanel } from './panels';
 import type { DocumentLocale, PrintableDocument } from './printableDocument';
@@ -104,10 +104,7 @@ export function buildQuoteDocument(
       logoPath: profile.logoPath,
       title: t('quotes.quote'),
       subtitle: quote.subject.trim(),
-      references: [
-        { label: t('documents.number'), value: quote.number },
-        { label: t('documents.date'), value: date },
-      ],
+      references: listNumberAndDate(quote.number, date, locale),
       nameParts: [numberedTitle, customer.name],
       body: [
         renderSummary(panels.filter(({ heading }) => heading !== '')),

@@ -13,7 +13,7 @@ import {
   renderSummary,
 } from './blocks';
 import { describeChecklist } from './checklistSection';
-import { buildDocument, renderTitleBlock } from './frame';
+import { buildDocument, listNumberAndDate, renderTitleBlock } from './frame';
 import { type Html, html, type HtmlContent } from './html';
 import { listJobHighlights, renderJobSections } from './jobSections';
 import { buildCustomerPanel, buildSystemPanel, buildTechnicianPanel } from './panels';
@@ -159,10 +159,7 @@ export function buildVisitReport(visit: FinishedVisit, locale: DocumentLocale): 
       business,
       logoPath: visit.logoPath,
       title,
-      references: [
-        { label: t('documents.number'), value: visit.number },
-        { label: t('documents.date'), value: date },
-      ],
+      references: listNumberAndDate(visit.number, date, locale),
       nameParts: [numberedTitle, customer.name],
       body: [
         renderSummary([

@@ -6,7 +6,7 @@ export const HEADER_SYNONYMS: Record<Column, string> = {
   customerName:
     'customer name, client name, company name, company, ragione sociale, nome cliente, azienda, razón social, empresa, raison sociale, nom du client, société, entreprise, kundenname, firmenname, firma, nome do cliente, name, nome, nombre, nom',
   businessType:
-    'industry, sector, attività, settore, actividad, activité, secteur, branche, atividade, ramo',
+    'industry, sector, attività, settore, actividad, activité, secteur, art des betriebs, atividade, ramo',
   address:
     'street address, street, via, calle, domicilio, rue, anschrift, straße, straße und hausnummer, endereço, rua',
   postcode: 'postal code, zip, zip code, cap, cp, plz, npa',
@@ -18,13 +18,13 @@ export const HEADER_SYNONYMS: Record<Column, string> = {
   accessNotes:
     'access, notes, accesso, note, acceso, notas, observaciones, accès, remarques, zugang, notizen, bemerkung, bemerkungen, acesso, observações',
   contactName:
-    'contact name, contact person, contact, contatto, referente, contacto, interlocuteur, ansprechpartner, kontakt',
+    'contact name, contact person, contact, contatto, referente, contacto, interlocuteur, kontakt, kontakt vor ort',
   contactPhone:
-    'contact phone, contact number, telefono contatto, teléfono contacto, téléphone contact, telefon kontakt, telefone contacto',
+    'contact phone, contact number, telefono contatto, teléfono contacto, teléfono del contacto, téléphone contact, telefon kontakt, telefone contacto',
   label:
     'system name, equipment, unit, label, apparecchiatura, macchina, equipo, équipement, appareil, gerät, anlagenname, sistema',
   brand:
-    'make, manufacturer, produttore, costruttore, fabricante, fabricant, constructeur, hersteller, fabrikat',
+    'make, manufacturer, produttore, costruttore, fabricante, fabricant, constructeur, marke, fabrikat',
   model: 'model number, modellnummer, typ',
   serial:
     'serial, serial no, s/n, numero di serie, nº de serie, nº serie, n° de série, n° série, seriennr',

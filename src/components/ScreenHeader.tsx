@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { sizes, spacing, useTheme } from '@/theme';
+import { sizes, spacing, type TextVariant, useTheme } from '@/theme';
 
 import { AppText } from './AppText';
 import { IconButton } from './IconButton';
@@ -24,13 +24,21 @@ export interface ScreenHeaderProps {
   headerContent?: ReactNode;
 }
 
-export function ScreenHeader({
-  title,
-  subtitle,
-  isTab = false,
-  actions,
-  headerContent,
-}: ScreenHeaderProps) {
+/** Between the back button and an action, a 320 dp screen fits about this many letters a line. */
+const TITLE_LINE_LENGTH = 15;
+const TITLE_LINE_COUNT = 3;
+
+/** A user's long name gets smaller type, so that it is not cut off or broken inside a word. */
+function getTitleVariant({ title, isTab, actions }: ScreenHeaderProps): TextVariant {
+  if (isTab) return 'screenTitle';
+  const isLong =
+    title.length > TITLE_LINE_LENGTH * TITLE_LINE_COUNT ||
+    title.split(/[\s-]/).some((word) => word.length > TITLE_LINE_LENGTH);
+  return actions && isLong ? 'bodyStrong' : 'title';
+}
+
+export function ScreenHeader(props: ScreenHeaderProps) {
+  const { title, subtitle, isTab = false, actions, headerContent } = props;
   const { t } = useTranslation();
   const { colors } = useTheme();
   const navigation = useNavigation();
@@ -65,10 +73,10 @@ export function ScreenHeader({
         <Stack grow>
           {isTab && subtitleText}
           <AppText
-            variant={isTab ? 'screenTitle' : 'title'}
+            variant={getTitleVariant(props)}
             color="onHeader"
             role="heading"
-            numberOfLines={3}
+            numberOfLines={TITLE_LINE_COUNT}
             maxFontSizeMultiplier={1.5}
           >
             {title}

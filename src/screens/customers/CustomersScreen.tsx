@@ -26,7 +26,7 @@ export function CustomersScreen() {
   const { database } = useServiceContext();
   const isPro = useIsPro();
   const [searchText, setSearchText] = useState('');
-  const { data: customerCount = 0 } = useDatabaseQuery(['customerCount'], countCustomers);
+  const { data: customerCount } = useDatabaseQuery(['customerCount'], countCustomers);
   const query = usePagedQuery(['customers', searchText], (session, page) =>
     searchCustomers(session, searchText, page),
   );
@@ -36,7 +36,8 @@ export function CustomersScreen() {
     navigation.navigate('CustomerEditor', {});
   });
 
-  const showsFreeLimit = !isPro && customerCount > 0 && searchText === '';
+  const showsFreeLimit =
+    !isPro && customerCount !== undefined && customerCount > 0 && searchText === '';
   const emptyState = (
     <EmptyState
       icon="people"
@@ -66,7 +67,7 @@ export function CustomersScreen() {
         />
       }
       headerContent={
-        (customerCount > 0 || searchText !== '') && (
+        (customerCount !== 0 || searchText !== '') && (
           <SearchField
             isOnHeader
             placeholder={t('customers.searchPlaceholder')}

@@ -5,7 +5,7 @@ import { AppText } from '@/components/AppText';
 import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
 import { ListCard } from '@/components/ListCard';
-import { QueryContent } from '@/components/QueryContent';
+import { QueryCard } from '@/components/QueryCard';
 import { listClosedJobs, listOpenJobs } from '@/database/jobLists';
 import { useDatabaseQuery } from '@/hooks/useDatabaseQuery';
 
@@ -23,7 +23,7 @@ export function JobHistoryCard({ systemId }: { systemId: string }) {
   }));
 
   return (
-    <QueryContent query={query}>
+    <QueryCard title={t('jobs.history.title')} query={query}>
       {({ openJobs, closedJobs }) =>
         openJobs.length + closedJobs.length === 0 ? (
           <Card title={t('jobs.history.title')}>
@@ -47,6 +47,6 @@ export function JobHistoryCard({ systemId }: { systemId: string }) {
           </ListCard>
         )
       }
-    </QueryContent>
+    </QueryCard>
   );
 }

@@ -3,7 +3,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/Button';
-import { ErrorState } from '@/components/ErrorState';
+import { ErrorCard } from '@/components/ErrorCard';
 import { ListCard } from '@/components/ListCard';
 import { ListRow } from '@/components/ListRow';
 import { listOpenJobs } from '@/database/jobLists';
@@ -27,7 +27,7 @@ export function OpenJobsCard({ customerId }: { customerId?: string }) {
     visits: customerId ? [] : await listOpenVisits(session),
   }));
 
-  if (error) return <ErrorState error={error} onRetry={reload} />;
+  if (error) return <ErrorCard title={t('jobs.openJobs')} error={error} onRetry={reload} />;
   if (!data || data.jobs.length + data.visits.length === 0) return null;
   const shownJobs = isExpanded ? data.jobs : data.jobs.slice(0, COLLAPSED_JOB_COUNT);
   return (

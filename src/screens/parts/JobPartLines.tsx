@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { Badge } from '@/components/Badge';
 import { ListCard } from '@/components/ListCard';
 import { ListRow } from '@/components/ListRow';
-import { QueryContent } from '@/components/QueryContent';
+import { QueryCard } from '@/components/QueryCard';
 import { Row } from '@/components/Row';
 import { listJobPartLines, setJobPartQty } from '@/database/jobParts';
 import { isNegativeQty, type PartLine, subtractQuantities } from '@/domain/part';
@@ -48,7 +48,7 @@ export function JobPartLines({ jobId }: { jobId: string }) {
   }
 
   return (
-    <QueryContent query={query}>
+    <QueryCard title={t('parts.job.title')} query={query}>
       {(lines) => (
         <ListCard title={t('parts.job.title')}>
           {lines.map(renderLine)}
@@ -62,6 +62,6 @@ export function JobPartLines({ jobId }: { jobId: string }) {
           )}
         </ListCard>
       )}
-    </QueryContent>
+    </QueryCard>
   );
 }

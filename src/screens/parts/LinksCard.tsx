@@ -6,7 +6,7 @@ import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
 import { IconButton } from '@/components/IconButton';
 import { ListCard } from '@/components/ListCard';
-import { QueryContent } from '@/components/QueryContent';
+import { QueryCard } from '@/components/QueryCard';
 import { UnlinkableRow } from '@/components/UnlinkableRow';
 import type { QueryState } from '@/hooks/useDatabaseQuery';
 
@@ -59,5 +59,9 @@ export function LinksCard<Item extends { id: string }>(props: LinksCardProps<Ite
     );
   }
 
-  return <QueryContent query={query}>{renderCard}</QueryContent>;
+  return (
+    <QueryCard title={title} query={query}>
+      {renderCard}
+    </QueryCard>
+  );
 }

@@ -8,7 +8,7 @@ import { Icon } from '@/components/Icon';
 import { IconBox } from '@/components/IconBox';
 import { LeakCheckSummary } from '@/components/LeakCheckSummary';
 import { Notice } from '@/components/Notice';
-import { QueryContent } from '@/components/QueryContent';
+import { QueryCard } from '@/components/QueryCard';
 import { Row } from '@/components/Row';
 import { Stack } from '@/components/Stack';
 import { Touchable } from '@/components/Touchable';
@@ -31,17 +31,16 @@ export function SystemPlanCard({ system }: { system: System }) {
   const isPro = useIsPro();
   const requirePro = useRequirePro();
   const { showsStatutoryDates } = useProfile();
-  // The plan is wrapped because QueryContent shows `null` as a deleted record.
-  const query = useDatabaseQuery(['systemPlan', system.id], async (session) => ({
-    plan: await findPlanBySystem(session, system.id),
-  }));
+  const query = useDatabaseQuery(['systemPlan', system.id], (session) =>
+    findPlanBySystem(session, system.id),
+  );
   const openEditor = useAction(async () => {
     if (await requirePro('plans')) navigation.navigate('PlanEditor', { systemId: system.id });
   });
 
   return (
-    <QueryContent query={query}>
-      {({ plan }) => {
+    <QueryCard title={t('plans.title')} query={query}>
+      {(plan) => {
         const status = describePlanStatus(plan, { t, formats, today, showsStatutoryDates });
         const needsManualInterval = plan?.mode === 'fgas' && plan.statutoryIntervalMonths === null;
         return (
@@ -73,6 +72,6 @@ export function SystemPlanCard({ system }: { system: System }) {
           </Card>
         );
       }}
-    </QueryContent>
+    </QueryCard>
   );
 }

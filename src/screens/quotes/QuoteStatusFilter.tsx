@@ -8,7 +8,8 @@ import { useFormats } from '@/stores/profileStore';
 import { spacing } from '@/theme';
 
 interface QuoteStatusFilterProps {
-  counts: QuoteCounts;
+  /** `undefined` while loading. */
+  counts: QuoteCounts | undefined;
   /** `undefined` selects every status. */
   value: QuoteStatus | undefined;
   onChange(value: QuoteStatus | undefined): void;
@@ -29,10 +30,11 @@ export function QuoteStatusFilter({ counts, value, onChange }: QuoteStatusFilter
     >
       {[undefined, ...QUOTE_STATUSES].map((status) => {
         const name = status ?? 'all';
+        const label = t(`quotes.status.${name}`);
         return (
           <Chip
             key={name}
-            label={`${t(`quotes.status.${name}`)} ${formatNumber(counts[name])}`}
+            label={counts ? `${label} ${formatNumber(counts[name])}` : label}
             isOnHeader
             isSelected={status === value}
             onPress={() => onChange(status)}

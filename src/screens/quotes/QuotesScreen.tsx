@@ -70,7 +70,7 @@ export function QuotesScreen({ route, navigation }: ScreenProps<'Quotes'>) {
       subtitle={overview?.customer?.name}
       isScrollable={false}
       headerContent={
-        hasQuotes && (
+        overview?.counts.all !== 0 && (
           <>
             <SearchField
               placeholder={t('quotes.search')}
@@ -78,7 +78,7 @@ export function QuotesScreen({ route, navigation }: ScreenProps<'Quotes'>) {
               onChangeText={setQuery}
               isOnHeader
             />
-            <QuoteStatusFilter counts={overview.counts} value={status} onChange={setStatus} />
+            <QuoteStatusFilter counts={overview?.counts} value={status} onChange={setStatus} />
           </>
         )
       }

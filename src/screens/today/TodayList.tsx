@@ -40,7 +40,7 @@ export function TodayList({ scope, filter, onShowReminders }: TodayListProps) {
   const header = (
     <Stack gap="md">
       <View />
-      {filter === 'all' && <OpenJobsCard />}
+      {filter === 'all' && !query.error && <OpenJobsCard />}
       {isUnfiltered && <BackupPrompt />}
       {hasOpenReminder && <NotificationPrompt />}
     </Stack>

@@ -162,3 +162,22 @@ describe('in the free tier', () => {
     expect(screen.getByRole('tab', { name: 'Tools' })).toBeSelected();
   });
 });
+
+test('a failed read shows one error, and a retry loads the list', async () => {
+  await addDueSystem('2027-01-10');
+  const connection = await context.device.sqlDriver.openDatabase();
+  let isFailing = true;
+  jest.spyOn(context.device.sqlDriver, 'openDatabase').mockResolvedValue({
+    ...connection,
+    queryRows: (sql, parameters) =>
+      isFailing && sql.includes('customers')
+        ? Promise.reject(new Error('disk I/O error'))
+        : connection.queryRows(sql, parameters),
+  });
+  await renderApp(context);
+  expect(await screen.findAllByText(/disk I\/O error/)).toHaveLength(1);
+
+  isFailing = false;
+  await pressButton('Retry');
+  expect(await screen.findByRole('button', { name: 'Cold room' })).toBeOnTheScreen();
+});

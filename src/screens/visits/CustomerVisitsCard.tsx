@@ -3,7 +3,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/Button';
-import { ErrorState } from '@/components/ErrorState';
+import { ErrorCard } from '@/components/ErrorCard';
 import { ListCard } from '@/components/ListCard';
 import { ListRow } from '@/components/ListRow';
 import { listCustomerVisits } from '@/database/visits';
@@ -22,7 +22,8 @@ export function CustomerVisitsCard({ customerId }: { customerId: string }) {
   );
   const visits = query.data ?? [];
 
-  if (query.error) return <ErrorState error={query.error} onRetry={query.reload} />;
+  if (query.error)
+    return <ErrorCard title={t('visits.listTitle')} error={query.error} onRetry={query.reload} />;
   if (visits.length === 0) return null;
   const shownVisits = isExpanded ? visits : visits.slice(0, RECENT_VISIT_COUNT);
   return (

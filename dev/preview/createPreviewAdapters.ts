@@ -4,6 +4,7 @@ import * as storage from 'idb-keyval';
 import { updateProfile } from '@/database/profile';
 import type { DeviceAdapters } from '@/device/deviceAdapters';
 import type { FileStore } from '@/device/fileStore';
+import type { SqlDriver } from '@/device/sqlDriver';
 import { openServiceContext } from '@/services/startup';
 
 import { seedDemoData } from '../demo';
@@ -73,6 +74,19 @@ function createStandIns(
   };
 }
 
+/** Answers each query of `table` with `read`, so that screens show their loading or error state. */
+function interceptReads(sqlDriver: SqlDriver, table: string, read: () => Promise<never>): void {
+  const { openDatabase } = sqlDriver;
+  sqlDriver.openDatabase = async () => {
+    const connection = await openDatabase();
+    return {
+      ...connection,
+      queryRows: (sql, parameters) =>
+        sql.includes(table) ? read() : connection.queryRows(sql, parameters),
+    };
+  };
+}
+
 /** Opens what the last visit stored in IndexedDB, or seeds it anew. */
 export async function createPreviewAdapters(options: PreviewOptions): Promise<DeviceAdapters> {
   if (options.data) await storage.clear();
@@ -102,6 +116,12 @@ export async function createPreviewAdapters(options: PreviewOptions): Promise<De
   if (options.failure === 'diskFull') fileStore.getFreeBytes = async () => 0;
   if (options.failure === 'database') {
     sqlDriver.openDatabase = () => Promise.reject(new Error('unable to open database file'));
+  }
+  if (options.failure === 'readError') {
+    interceptReads(sqlDriver, options.table, () => Promise.reject(new Error('disk I/O error')));
+  }
+  if (options.failure === 'readTimeout') {
+    interceptReads(sqlDriver, options.table, () => new Promise(() => {}));
   }
   return { ...standIns, sqlDriver };
 }

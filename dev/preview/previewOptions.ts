@@ -8,7 +8,9 @@ export interface PreviewOptions {
   languageTag: string;
   billing: PurchaseResult | 'legacy' | 'owned';
   deniedPermissions: string[];
-  failure: 'database' | 'diskFull' | null;
+  failure: 'database' | 'diskFull' | 'readError' | 'readTimeout' | null;
+  /** The table whose reads `readError` and `readTimeout` affect. */
+  table: string;
 }
 
 export function readPreviewOptions(): PreviewOptions {
@@ -21,6 +23,7 @@ export function readPreviewOptions(): PreviewOptions {
     billing: parameters.get('billing') ?? 'purchased',
     deniedPermissions: parameters.get('deny')?.split(',') ?? [],
     failure: parameters.get('failure'),
+    table: parameters.get('table') ?? 'customers',
   } as PreviewOptions;
   // A reload is a restart of the app, so it must not replace the data again.
   parameters.delete('data');

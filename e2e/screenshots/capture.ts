@@ -50,11 +50,13 @@ async function findSeriousViolations(page) {
 }
 
 /** Saves the screen in each theme, and fails on a serious accessibility finding. */
-export async function captureScreen(page, name) {
+export async function captureScreen(page, name, { isLoading = false } = {}) {
   const directory = `screenshots/${language}-${page.viewportSize().width}`;
-  await expect(
-    page.getByRole('progressbar', { name: t('common.loading') }).filter({ visible: true }),
-  ).toHaveCount(0);
+  const skeletons = page
+    .getByRole('progressbar', { name: t('common.loading') })
+    .filter({ visible: true });
+  if (isLoading) await skeletons.first().waitFor();
+  else await expect(skeletons).toHaveCount(0);
   for (const colorScheme of colorSchemes) {
     await page.emulateMedia({ colorScheme });
     // Lets the theme change and any transition finish.

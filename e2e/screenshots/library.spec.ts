@@ -12,6 +12,7 @@ import { createPagePhoto, createPdfFile } from '../libraryFiles';
 import { captureScreen, launchLocalizedApp, t } from './capture';
 
 const MANUAL_TITLE = 'Nordfrost CU-240 service manual';
+const INDEXING_TIMEOUT_MS = 120_000;
 
 async function openLibrary(page, options = {}) {
   await launchLocalizedApp(page, options);
@@ -88,6 +89,16 @@ test('photos and indexing', async ({ page }) => {
   await captureScreen(page, 'library-list');
   await fillSearch(page, 'ammonia');
   await captureScreen(page, 'library-no-matches');
+});
+
+test('a search with more matches than are ranked', async ({ page }) => {
+  test.setTimeout(2 * INDEXING_TIMEOUT_MS);
+  const pdf = await createPdfFile(page, 'Rack_controller.pdf', Array(401).fill('Parameter list'));
+  await openLibrary(page, { data: 'empty' });
+  await importFiles(page, 'library.import.pdf', pdf);
+  await fillSearch(page, 'param');
+  await getText(page, t('library.search.rankingLimited')).waitFor({ timeout: INDEXING_TIMEOUT_MS });
+  await captureScreen(page, 'library-ranking-limited');
 });
 
 test('manuals of a system', async ({ page }) => {

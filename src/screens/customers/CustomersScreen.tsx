@@ -9,10 +9,10 @@ import { NoMatchesState } from '@/components/NoMatchesState';
 import { PagedList } from '@/components/PagedList';
 import { Screen } from '@/components/Screen';
 import { SearchField } from '@/components/SearchField';
-import { assertCanAddCustomers, countCustomers } from '@/database/customers';
+import { assertCanAddCustomers } from '@/database/customers';
 import { searchCustomers } from '@/database/customerSearch';
 import { useAction } from '@/hooks/useAction';
-import { useDatabaseQuery } from '@/hooks/useDatabaseQuery';
+import { useCustomerCount } from '@/hooks/useCustomerCount';
 import { usePagedQuery } from '@/hooks/usePagedQuery';
 import { useServiceContext } from '@/hooks/useServiceContext';
 import { useIsPro } from '@/stores/profileStore';
@@ -26,7 +26,7 @@ export function CustomersScreen() {
   const { database } = useServiceContext();
   const isPro = useIsPro();
   const [searchText, setSearchText] = useState('');
-  const { data: customerCount } = useDatabaseQuery(['customerCount'], countCustomers);
+  const customerCount = useCustomerCount();
   const query = usePagedQuery(['customers', searchText], (session, page) =>
     searchCustomers(session, searchText, page),
   );

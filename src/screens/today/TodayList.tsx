@@ -3,9 +3,8 @@ import { StyleSheet, View } from 'react-native';
 
 import { QueryContent } from '@/components/QueryContent';
 import { Stack } from '@/components/Stack';
-import { countCustomers } from '@/database/customers';
 import type { DueScope } from '@/domain/dueItem';
-import { useDatabaseQuery } from '@/hooks/useDatabaseQuery';
+import { useCustomerCount } from '@/hooks/useCustomerCount';
 import { spacing } from '@/theme';
 
 import { BackupPrompt } from '../backup/BackupPrompt';
@@ -27,7 +26,7 @@ interface TodayListProps {
 
 export function TodayList({ scope, filter, onShowReminders }: TodayListProps) {
   const query = useTodayEntries(scope, filter);
-  const { data: customerCount } = useDatabaseQuery(['todayCustomerCount'], countCustomers);
+  const customerCount = useCustomerCount();
   const entries = (!query.error && query.data) || [];
   const isFreeTier = !scope.includesPlans;
   const isUnfiltered = isFreeTier || filter === 'all';

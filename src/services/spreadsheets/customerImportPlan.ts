@@ -7,6 +7,7 @@ import { buildSearchText } from '@/domain/searchText';
 import { ADDRESS_PART_COLUMNS, CUSTOMER_COLUMNS } from '@/domain/spreadsheets/columns';
 import { EMPTY_SYSTEM_FIELDS, type System, type SystemFields } from '@/domain/system';
 
+import { groupSystemsByCustomer } from './customerSystems';
 import {
   addToGroup,
   getChangeStatus,
@@ -98,13 +99,11 @@ async function loadCustomersByName(session: Session, rows: ImportRow[]) {
     nameKeys.has(toKey(name)),
   );
   const customerIds = customers.map(({ id }) => id);
-  const storedSystems = new Map<string, System[]>();
-  for (const system of await listAllSystems(session, customerIds)) {
-    addToGroup(storedSystems, system.customerId, system);
-  }
+  const storedSystems = await listAllSystems(session, customerIds);
   const customersByName = new Map<string, PlannedCustomer[]>();
-  for (const { id, ...fields } of customers) {
-    const unmatchedSystems = (storedSystems.get(id) ?? []).map((system) => ({
+  for (const { customer, systems } of groupSystemsByCustomer(customers, storedSystems)) {
+    const { id, ...fields } = customer;
+    const unmatchedSystems = systems.map((system) => ({
       system,
       labelKey: toKey(system.label),
       serialKey: toKey(system.serial),

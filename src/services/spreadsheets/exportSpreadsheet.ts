@@ -8,12 +8,11 @@ import { buildFileName } from '@/documents/fileName';
 import type { DocumentLocale } from '@/documents/printableDocument';
 import { buildCustomerTable, buildPartTable, buildSystemTable } from '@/documents/recordTables';
 import { toCalendarDate } from '@/domain/calendarDate';
-import type { System } from '@/domain/system';
 import { LocalizedError } from '@/i18n/errors';
 
 import type { ServiceContext } from '../serviceContext';
 import { createDocumentLocale, shareCsv } from '../shareDocument';
-import { addToGroup } from './importPlan';
+import { groupSystemsByCustomer } from './customerSystems';
 
 export const EXPORT_KINDS = ['customers', 'systems', 'parts', 'jobs'] as const;
 export type ExportKind = (typeof EXPORT_KINDS)[number];
@@ -22,13 +21,10 @@ export type ExportKind = (typeof EXPORT_KINDS)[number];
 const JOB_BATCH_SIZE = 1000;
 
 async function loadSystemTable(session: Session, { t }: DocumentLocale) {
-  const systemsByCustomer = new Map<string, System[]>();
-  for (const system of await listAllSystems(session))
-    addToGroup(systemsByCustomer, system.customerId, system);
-  const sites = (await listAllCustomers(session)).map((customer) => ({
-    customer,
-    systems: systemsByCustomer.get(customer.id) ?? [],
-  }));
+  const sites = groupSystemsByCustomer(
+    await listAllCustomers(session),
+    await listAllSystems(session),
+  );
   return buildSystemTable(sites, t);
 }
 

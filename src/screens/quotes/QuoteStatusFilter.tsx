@@ -1,11 +1,10 @@
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet } from 'react-native';
 
 import { Chip } from '@/components/Chip';
+import { HeaderChipRow } from '@/components/HeaderChipRow';
 import type { QuoteCounts } from '@/database/quoteLists';
 import { QUOTE_STATUSES, type QuoteStatus } from '@/domain/quote';
 import { useFormats } from '@/stores/profileStore';
-import { spacing } from '@/theme';
 
 interface QuoteStatusFilterProps {
   /** `undefined` while loading. */
@@ -19,15 +18,7 @@ export function QuoteStatusFilter({ counts, value, onChange }: QuoteStatusFilter
   const { t } = useTranslation();
   const { formatNumber } = useFormats();
   return (
-    <ScrollView
-      horizontal
-      role="radiogroup"
-      aria-label={t('quotes.status.title')}
-      showsHorizontalScrollIndicator={false}
-      keyboardShouldPersistTaps="handled"
-      style={styles.scrollView}
-      contentContainerStyle={styles.chips}
-    >
+    <HeaderChipRow label={t('quotes.status.title')}>
       {[undefined, ...QUOTE_STATUSES].map((status) => {
         const name = status ?? 'all';
         const label = t(`quotes.status.${name}`);
@@ -41,11 +32,6 @@ export function QuoteStatusFilter({ counts, value, onChange }: QuoteStatusFilter
           />
         );
       })}
-    </ScrollView>
+    </HeaderChipRow>
   );
 }
-
-const styles = StyleSheet.create({
-  scrollView: { flexGrow: 0, marginHorizontal: -spacing.lg, marginVertical: -spacing.xs },
-  chips: { gap: spacing.sm, paddingHorizontal: spacing.lg },
-});

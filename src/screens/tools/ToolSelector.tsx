@@ -1,10 +1,10 @@
 import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { type ScrollView, View } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 
 import { Chip } from '@/components/Chip';
-import { spacing } from '@/theme';
+import { HeaderChipRow } from '@/components/HeaderChipRow';
 
 const TOOL_NAMES = ['slider', 'superheat', 'subcooling', 'fgas', 'conversions', 'charts'] as const;
 /** Leaves part of the previous chip in view. */
@@ -30,16 +30,7 @@ export function ToolSelector({ value, onChange }: ToolSelectorProps) {
   }
 
   return (
-    <ScrollView
-      ref={scrollRef}
-      horizontal
-      role="radiogroup"
-      aria-label={t('common.tabs.Tools')}
-      showsHorizontalScrollIndicator={false}
-      keyboardShouldPersistTaps="handled"
-      style={styles.scrollView}
-      contentContainerStyle={styles.content}
-    >
+    <HeaderChipRow ref={scrollRef} label={t('common.tabs.Tools')} gap={6}>
       {TOOL_NAMES.map((name) => (
         <View
           key={name}
@@ -53,11 +44,6 @@ export function ToolSelector({ value, onChange }: ToolSelectorProps) {
           />
         </View>
       ))}
-    </ScrollView>
+    </HeaderChipRow>
   );
 }
-
-const styles = StyleSheet.create({
-  scrollView: { flexGrow: 0, marginHorizontal: -spacing.lg, marginVertical: -spacing.xs },
-  content: { gap: 6, paddingHorizontal: spacing.lg },
-});

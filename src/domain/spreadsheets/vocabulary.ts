@@ -20,7 +20,7 @@ export const HEADER_SYNONYMS: Record<Column, string> = {
   contactName:
     'contact name, contact person, contact, contatto, referente, contacto, interlocuteur, kontakt, kontakt vor ort',
   contactPhone:
-    'contact phone, contact number, telefono contatto, teléfono contacto, teléfono del contacto, téléphone contact, telefon kontakt, telefone contacto',
+    'contact phone, contact number, telefono contatto, teléfono contacto, teléfono del contacto, téléphone contact, telefon kontakt, telefon des kontakts, telefone contacto',
   label:
     'system name, equipment, unit, label, apparecchiatura, macchina, equipo, équipement, appareil, gerät, anlagenname, sistema',
   brand:

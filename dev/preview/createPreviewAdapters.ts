@@ -120,7 +120,7 @@ export async function createPreviewAdapters(options: PreviewOptions): Promise<De
   if (options.failure === 'readError') {
     interceptReads(sqlDriver, options.table, () => Promise.reject(new Error('disk I/O error')));
   }
-  if (options.failure === 'readTimeout') {
+  if (options.failure === 'readPending') {
     interceptReads(sqlDriver, options.table, () => new Promise(() => {}));
   }
   return { ...standIns, sqlDriver };

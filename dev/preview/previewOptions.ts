@@ -8,8 +8,8 @@ export interface PreviewOptions {
   languageTag: string;
   billing: PurchaseResult | 'legacy' | 'owned';
   deniedPermissions: string[];
-  failure: 'database' | 'diskFull' | 'readError' | 'readTimeout' | null;
-  /** The table whose reads `readError` and `readTimeout` affect. */
+  failure: 'database' | 'diskFull' | 'readError' | 'readPending' | null;
+  /** The table whose reads `readError` and `readPending` affect. */
   table: string;
 }
 

@@ -1,9 +1,9 @@
 import { getControl, openTab, pressButton, pressText, test } from '../fixtures';
 import { captureScreen, launchLocalizedApp, t } from './capture';
 
-for (const failure of ['readTimeout', 'readError']) {
+for (const failure of ['readPending', 'readError']) {
   test(`screens with a ${failure}`, async ({ page }) => {
-    const isLoading = failure === 'readTimeout';
+    const isLoading = failure === 'readPending';
     async function captureState(name) {
       if (!isLoading) await getControl(page, 'button', t('common.retry')).first().waitFor();
       await captureScreen(page, `${isLoading ? 'loading' : 'load-error'}-${name}`, { isLoading });

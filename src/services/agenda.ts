@@ -77,16 +77,16 @@ export async function listDayEntries(
   { offset, limit }: Page,
 ): Promise<DayEntry[]> {
   // Each source fills what the earlier ones left of the pages up to this one.
-  const getRemainder = (loadedCount: number) => ({
+  const getRemainingPage = (loadedCount: number) => ({
     offset: 0,
     limit: offset + limit - loadedCount,
   });
-  const reminders = await listDayReminders(session, date, getRemainder(0));
-  const dueItems = await listDayDueItems(session, scope, date, getRemainder(reminders.length));
+  const reminders = await listDayReminders(session, date, getRemainingPage(0));
+  const dueItems = await listDayDueItems(session, scope, date, getRemainingPage(reminders.length));
   const completedJobs = await listDayCompletedJobs(
     session,
     date,
-    getRemainder(reminders.length + dueItems.length),
+    getRemainingPage(reminders.length + dueItems.length),
   );
   return [
     ...reminders.map((reminder) => ({ type: 'reminder' as const, ...reminder })),
